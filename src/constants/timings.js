@@ -1,0 +1,8 @@
+export const CONFIRMATION_MS = 1500;
+export const PROBLEM_MS = 4000;
+
+/** A clipboard that has not answered by now is reported as failed. */
+export const CLIPBOARD_PATIENCE_MS = 3000;
+
+/** A store that has not answered an entitlement check by now counts as unreachable. */
+export const STORE_PATIENCE_MS = 10000;

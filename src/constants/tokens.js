@@ -1,0 +1,47 @@
+export const HUES = {
+  page: '#F8F9FA',
+  card: '#FFFFFF',
+  hairline: '#E9ECEF',
+  outline: '#BBBBBB',
+  text: '#2C3E50',
+  secondary: '#5F6B6D',
+  accent: '#E74C3C',
+  accentText: '#C0392B',
+  chosen: '#E3F2FD',
+  chosenText: '#0D47A1',
+  scrim: '#00000080',
+};
+
+/** The two colors that text on a swatch can have. */
+export const INKS = { white: '#FFFFFF', black: '#000000' };
+
+/** Hex alpha suffixes that turn an ink into a rule or a pressed state. */
+export const WASH = { pressed: '1F', rule: '3D' };
+
+export const GAP = { hair: 4, tight: 8, snug: 12, base: 16, wide: 24, vast: 32 };
+export const ROUND = { control: 8, card: 15, dialog: 20, pill: 999 };
+
+export const TARGET = 44;
+export const CONTENT_WIDTH = 520;
+
+/** Also the font's file name and PostScript name, which is what Android and iOS look it up by. */
+export const MONO = 'JetBrainsMono-Medium';
+
+export const TYPE = {
+  title: { fontSize: 28, fontWeight: '700', color: HUES.text },
+  header: { fontSize: 18, fontWeight: '600', color: HUES.text },
+  strong: { fontSize: 16, fontWeight: '600', color: HUES.text },
+  body: { fontSize: 16, color: HUES.text },
+  note: { fontSize: 14, color: HUES.secondary },
+  caption: { fontSize: 12, color: HUES.secondary },
+  code: { fontSize: 14, fontFamily: MONO, color: HUES.text },
+};
+
+export const CARD = {
+  backgroundColor: HUES.card,
+  borderRadius: ROUND.card,
+  boxShadow: '0 2px 4px #0000001A',
+};
+
+export const COLUMN = { width: '100%', maxWidth: CONTENT_WIDTH, alignSelf: 'center' };
+export const ROW = { flexDirection: 'row', alignItems: 'center' };

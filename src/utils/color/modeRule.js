@@ -1,0 +1,30 @@
+import { MODES } from './modes';
+
+const span = ([least, most], unit) => `${least}–${most}${unit}`;
+
+const hueSpan = ([least, most]) =>
+  most > 360
+    ? `${span([least, 360], '°')} or ${span([0, most - 360], '°')}`
+    : span([least, most], '°');
+
+/** A mode's sampling rule in plain words, and its ranges as `[label, text]` pairs. */
+export function ruleOf(mode) {
+  const { h, s, l, hueStep } = MODES[mode];
+  if (!s) {
+    return {
+      words:
+        'Red, green and blue are each a random whole number, so all 16,777,216 colors are equally likely.',
+      ranges: ['Red', 'Green', 'Blue'].map((channel) => [channel, span([0, 255], '')]),
+    };
+  }
+  return {
+    words: hueStep
+      ? 'The hue starts anywhere, then turns by the golden ratio of the wheel for each color, so one color lands far from the next. Saturation and lightness are picked evenly from their ranges.'
+      : 'Hue, saturation and lightness are each picked at random, evenly across their ranges.',
+    ranges: [
+      ['Hue', hueStep ? `previous + ${hueStep}°` : hueSpan(h)],
+      ['Saturation', span(s, '%')],
+      ['Lightness', span(l, '%')],
+    ],
+  };
+}
