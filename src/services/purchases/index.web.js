@@ -1,0 +1,1 @@
+export { createLocalPurchases as createPurchaseService } from './local';
