@@ -1,0 +1,41 @@
+import { StyleSheet, Text, View } from 'react-native';
+import { GAP, HUES, ROUND, TYPE } from '../constants/tokens';
+import { Tappable } from './Tappable';
+
+/** A choice of one. `options` maps each id to `{ label }`; a chip's test id is `{name}-{id}`. */
+export function Chips({ name, label, options, chosen, onChoose }) {
+  return (
+    <View role="radiogroup" aria-label={label} style={styles.group}>
+      {Object.entries(options).map(([id, option]) => (
+        <Tappable
+          key={id}
+          testID={`${name}-${id}`}
+          role="radio"
+          label={option.label}
+          aria-checked={id === chosen}
+          onPress={() => onChoose(id)}
+          style={[styles.chip, id === chosen && styles.chosen]}
+        >
+          <Text style={[styles.text, id === chosen && styles.chosenText]}>{option.label}</Text>
+        </Tappable>
+      ))}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  group: { flexDirection: 'row', flexWrap: 'wrap', gap: GAP.tight },
+  chip: {
+    flexGrow: 1,
+    alignItems: 'center',
+    justifyContent: 'center',
+    paddingHorizontal: GAP.snug,
+    borderRadius: ROUND.pill,
+    borderWidth: 1,
+    borderColor: HUES.outline,
+    backgroundColor: HUES.card,
+  },
+  chosen: { borderColor: HUES.chosenText, backgroundColor: HUES.chosen },
+  text: { ...TYPE.strong, fontSize: 14 },
+  chosenText: { color: HUES.chosenText },
+});

@@ -1,0 +1,28 @@
+import { StyleSheet, View } from 'react-native';
+import { HUES, ROW } from '../constants/tokens';
+
+const SIZE = 26;
+const OVERLAP = 9;
+
+/** A preview of up to five colors as overlapping dots. */
+export function ColorDots({ hexes }) {
+  return (
+    <View style={styles.dots}>
+      {hexes.slice(0, 5).map((hex, index) => (
+        <View key={index} style={[styles.dot, { backgroundColor: hex }]} />
+      ))}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  dots: { ...ROW, minHeight: SIZE, paddingLeft: OVERLAP },
+  dot: {
+    width: SIZE,
+    height: SIZE,
+    marginLeft: -OVERLAP,
+    borderRadius: SIZE / 2,
+    borderWidth: 2,
+    borderColor: HUES.card,
+  },
+});

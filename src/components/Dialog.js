@@ -1,0 +1,84 @@
+import { useState } from 'react';
+import {
+  KeyboardAvoidingView,
+  Modal,
+  Platform,
+  ScrollView,
+  StyleSheet,
+  Text,
+  View,
+} from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { COLUMN, GAP, HUES, ROUND, TYPE } from '../constants/tokens';
+import { ToastHost } from './ToastHost';
+
+/**
+ * A dialog, open while it is mounted. `children(closeThen)` renders its content, and
+ * `closeThen(next)` closes it and then runs `next`: iOS cannot change screens under an open one.
+ */
+export function Dialog({ title, onClose, closesOutside = true, children }) {
+  const insets = useSafeAreaInsets();
+  const [afterDismiss, setAfterDismiss] = useState(null);
+
+  function closeThen(next) {
+    const finish = () => {
+      onClose();
+      next();
+    };
+    if (Platform.OS === 'ios') setAfterDismiss(() => finish);
+    else finish();
+  }
+
+  return (
+    <Modal
+      transparent
+      statusBarTranslucent
+      navigationBarTranslucent
+      aria-label={title}
+      visible={!afterDismiss}
+      onDismiss={afterDismiss ?? undefined}
+      onRequestClose={onClose}
+    >
+      <KeyboardAvoidingView behavior="padding" style={styles.scrim}>
+        <View
+          testID="outside-dialog"
+          style={StyleSheet.absoluteFill}
+          onStartShouldSetResponder={() => closesOutside}
+          onResponderRelease={onClose}
+        />
+        <View
+          onAccessibilityEscape={onClose}
+          style={[
+            styles.card,
+            { marginTop: insets.top + GAP.base, marginBottom: insets.bottom + GAP.base },
+          ]}
+        >
+          <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
+            <Text role="heading" style={TYPE.header}>
+              {title}
+            </Text>
+            {children(closeThen)}
+          </ScrollView>
+        </View>
+      </KeyboardAvoidingView>
+      <ToastHost />
+    </Modal>
+  );
+}
+
+const styles = StyleSheet.create({
+  scrim: {
+    flex: 1,
+    justifyContent: 'center',
+    paddingHorizontal: GAP.snug,
+    backgroundColor: HUES.scrim,
+  },
+  card: {
+    ...COLUMN,
+    flexShrink: 1,
+    overflow: 'hidden',
+    borderRadius: ROUND.dialog,
+    backgroundColor: HUES.card,
+  },
+  content: { padding: GAP.base, gap: GAP.snug },
+});

@@ -1,0 +1,17 @@
+import { useEffect } from 'react';
+import { AccessibilityInfo, Text } from 'react-native';
+import { HUES, TYPE } from '../constants/tokens';
+
+const STYLE = { ...TYPE.note, color: HUES.accentText };
+
+/** An error in its place on the screen, spoken when it appears. */
+export function ProblemText({ children: message, style }) {
+  useEffect(() => {
+    AccessibilityInfo.announceForAccessibility(message);
+  }, [message]);
+  return (
+    <Text role="alert" style={[STYLE, style]}>
+      {message}
+    </Text>
+  );
+}

@@ -1,0 +1,65 @@
+import { StyleSheet, Text, View } from 'react-native';
+import { GAP, MONO, ROUND, ROW, WASH } from '../../constants/tokens';
+import { CODES } from '../../utils/color/forms';
+import { IconButton } from '../IconButton';
+import { CopyTarget } from './CopyTarget';
+
+/** Longer than any standard form. */
+const LONG_TEXT = 18;
+
+export function CodeRow({ code, text, ink, isRoomy, copier, onOpenForms }) {
+  const name = CODES[code].label;
+  const formsLabel = `Other ${name} forms`;
+  const openForms = () => onOpenForms(code);
+  const fontSize = (isRoomy ? 22 : 17) * (text.length >= LONG_TEXT ? 0.72 : 1);
+  return (
+    <View style={[styles.row, { borderColor: ink + WASH.rule }]}>
+      <CopyTarget
+        testID={`code-${code}`}
+        name={name}
+        text={text}
+        ink={ink}
+        copier={copier}
+        onLongPress={openForms}
+        accessibilityActions={[{ name: 'forms', label: formsLabel }]}
+        onAccessibilityAction={openForms}
+        style={[styles.target, isRoomy && styles.roomy]}
+      >
+        <View style={styles.words}>
+          <Text style={[styles.name, { color: ink }]}>{name}</Text>
+          <Text testID={`text-${code}`} style={[styles.code, { color: ink, fontSize }]}>
+            {text}
+          </Text>
+        </View>
+      </CopyTarget>
+      <IconButton
+        testID={`forms-${code}`}
+        icon="ellipsis-horizontal"
+        size={18}
+        ink={ink}
+        label={formsLabel}
+        onPress={openForms}
+        style={styles.more}
+      />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { ...ROW, borderTopWidth: 1 },
+  target: {
+    ...ROW,
+    flex: 1,
+    gap: GAP.hair,
+    minHeight: 48,
+    marginLeft: -GAP.tight,
+    paddingHorizontal: GAP.tight,
+    paddingVertical: GAP.hair,
+    borderRadius: ROUND.control,
+  },
+  roomy: { minHeight: 58 },
+  words: { ...ROW, flex: 1, flexWrap: 'wrap', columnGap: GAP.snug },
+  name: { fontFamily: MONO, fontSize: 12, letterSpacing: 1 },
+  code: { fontFamily: MONO, flexGrow: 1, flexBasis: 150, flexShrink: 1 },
+  more: { marginRight: -GAP.snug },
+});

@@ -1,0 +1,29 @@
+import { Pressable, StyleSheet } from 'react-native';
+import { HUES, TARGET, WASH } from '../constants/tokens';
+
+/** The base of every control: a thumb-sized target with a role that shows when it is pressed. */
+export function Tappable({ label, ink = HUES.text, pressedStyle, style, ...props }) {
+  return (
+    <Pressable
+      role="button"
+      aria-label={label}
+      // On web a press otherwise begins 50 ms after the finger comes down.
+      delayPressIn={0}
+      style={({ pressed }) => [
+        styles.target,
+        style,
+        pressed && (pressedStyle ?? { backgroundColor: ink + WASH.pressed }),
+        props.disabled && styles.disabled,
+      ]}
+      {...props}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  target: { minHeight: TARGET, minWidth: TARGET, userSelect: 'none' },
+  disabled: { opacity: 0.4 },
+});
+
+/** The pressed look for a control with a fill of its own. */
+export const DIMMED = { opacity: 0.75 };
