@@ -1,0 +1,60 @@
+const { withGradleProperties } = require('expo/config-plugins');
+const { version } = require('./package.json');
+
+const APP_ID = 'app.randomcolor.generator';
+const BACKDROP = '#2C3E50';
+
+/** AsyncStorage caps its Android database at 6 MB unless this Gradle property says otherwise. */
+const withLargeDatabase = (config) =>
+  withGradleProperties(config, (mod) => {
+    const key = 'AsyncStorage_db_size_in_MB';
+    mod.modResults = [
+      ...mod.modResults.filter((item) => item.key !== key),
+      { type: 'property', key, value: '4096' },
+    ];
+    return mod;
+  });
+
+module.exports = () =>
+  withLargeDatabase({
+    name: 'Random Color',
+    slug: 'random-color-generator',
+    version,
+    scheme: 'randomcolor',
+    orientation: 'portrait',
+    userInterfaceStyle: 'light',
+    icon: './assets/icon.png',
+    ios: {
+      bundleIdentifier: APP_ID,
+      supportsTablet: true,
+      config: { usesNonExemptEncryption: false },
+    },
+    android: {
+      package: APP_ID,
+      adaptiveIcon: { foregroundImage: './assets/mark.png', backgroundColor: BACKDROP },
+      allowBackup: false,
+      blockedPermissions: [
+        'android.permission.SYSTEM_ALERT_WINDOW',
+        'android.permission.READ_EXTERNAL_STORAGE',
+        'android.permission.WRITE_EXTERNAL_STORAGE',
+      ],
+    },
+    web: { favicon: './assets/icon.png', name: 'Random Color Generator' },
+    plugins: [
+      [
+        'expo-font',
+        {
+          fonts: [
+            './assets/fonts/JetBrainsMono-Medium.ttf',
+            './node_modules/@expo/vector-icons/build/vendor/react-native-vector-icons/Fonts/Ionicons.ttf',
+          ],
+        },
+      ],
+      [
+        'expo-splash-screen',
+        { image: './assets/mark.png', imageWidth: 220, backgroundColor: BACKDROP },
+      ],
+      'expo-asset',
+      'expo-iap',
+    ],
+  });

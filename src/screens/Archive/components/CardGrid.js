@@ -1,0 +1,32 @@
+import { FlatList, StyleSheet, View, useWindowDimensions } from 'react-native';
+import { BODY } from '../../../components/Page';
+import { CONTENT_WIDTH, GAP } from '../../../constants/tokens';
+
+const CARD_WIDTH = 130;
+
+/** A virtualized grid with as many columns as fit at the user's text size. */
+export function CardGrid({ renderCard, ...props }) {
+  const { width, fontScale } = useWindowDimensions();
+  const room = Math.min(width, CONTENT_WIDTH) - 2 * GAP.base + GAP.snug;
+  const columns = Math.max(1, Math.floor(room / (CARD_WIDTH * fontScale + GAP.snug)));
+  const cell = { width: room / columns - GAP.snug };
+  return (
+    <FlatList
+      key={columns}
+      numColumns={columns}
+      columnWrapperStyle={columns > 1 ? styles.row : undefined}
+      contentContainerStyle={styles.content}
+      initialNumToRender={6}
+      windowSize={5}
+      renderItem={({ item }) => <View style={[styles.cell, cell]}>{renderCard(item)}</View>}
+      {...props}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  // The space between rows belongs to the cells: the list cannot measure a gap.
+  content: { ...BODY, gap: 0, paddingTop: GAP.hair },
+  row: { gap: GAP.snug },
+  cell: { paddingBottom: GAP.snug },
+});

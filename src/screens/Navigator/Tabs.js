@@ -1,0 +1,55 @@
+import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { Icon } from '../../components/Icon';
+import { ROUTES } from '../../config/routes';
+import { HUES } from '../../constants/tokens';
+import { ArchiveScreen } from '../Archive';
+import { GenerateScreen } from '../Generate';
+import { SettingsScreen } from '../Settings';
+
+const Tab = createBottomTabNavigator();
+
+const BAR_HEIGHT = 56;
+
+const TABS = [
+  { name: ROUTES.generate, screen: GenerateScreen, icon: 'color-palette' },
+  { name: ROUTES.archive, screen: ArchiveScreen, icon: 'grid' },
+  { name: ROUTES.settings, screen: SettingsScreen, icon: 'settings' },
+];
+
+const optionsOf = ({ name, icon }) => ({
+  tabBarButtonTestID: `tab-${name.toLowerCase()}`,
+  tabBarAccessibilityLabel: name,
+  tabBarIcon: ({ focused }) => (
+    <Icon
+      name={focused ? icon : `${icon}-outline`}
+      size={24}
+      color={focused ? HUES.accent : HUES.secondary}
+    />
+  ),
+});
+
+export function Tabs() {
+  const { bottom } = useSafeAreaInsets();
+  return (
+    <Tab.Navigator
+      screenOptions={{
+        headerShown: false,
+        tabBarActiveTintColor: HUES.accentText,
+        tabBarInactiveTintColor: HUES.secondary,
+        tabBarAllowFontScaling: false,
+        tabBarLabelStyle: { fontSize: 12 },
+        tabBarStyle: { height: BAR_HEIGHT + bottom },
+      }}
+    >
+      {TABS.map((tab) => (
+        <Tab.Screen
+          key={tab.name}
+          name={tab.name}
+          component={tab.screen}
+          options={optionsOf(tab)}
+        />
+      ))}
+    </Tab.Navigator>
+  );
+}

@@ -1,0 +1,66 @@
+import {
+  DefaultTheme,
+  NavigationContainer,
+  useNavigationContainerRef,
+} from '@react-navigation/native';
+import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import { SafeAreaProvider } from 'react-native-safe-area-context';
+import { ToastHost } from '../../components/ToastHost';
+import { ROUTES } from '../../config/routes';
+import { HUES } from '../../constants/tokens';
+import { useIsPro } from '../../stores/entitlement';
+import { ColorDetailScreen } from '../ColorDetail';
+import { ExportScreen } from '../Export';
+import { ModeInfoScreen } from '../ModeInfo';
+import { ModesScreen } from '../Modes';
+import { PaletteScreen } from '../Palette';
+import { PaywallScreen } from '../Paywall';
+import { Tabs } from './Tabs';
+import { useColorLinks } from './useColorLinks';
+
+const Stack = createNativeStackNavigator();
+
+const THEME = {
+  ...DefaultTheme,
+  colors: { ...DefaultTheme.colors, background: HUES.page, border: HUES.hairline },
+};
+
+const DOCUMENT_TITLE = { formatter: () => 'Random Color Generator' };
+
+// A native modal has insets of its own and covers the toasts beneath it.
+const modalLayout = ({ children }) => (
+  <SafeAreaProvider>
+    {children}
+    <ToastHost />
+  </SafeAreaProvider>
+);
+
+export function Navigator() {
+  const isPro = useIsPro();
+  const navigation = useNavigationContainerRef();
+  useColorLinks(navigation);
+  return (
+    <NavigationContainer ref={navigation} theme={THEME} documentTitle={DOCUMENT_TITLE}>
+      <Stack.Navigator screenOptions={{ headerShown: false }}>
+        <Stack.Screen name={ROUTES.tabs} component={Tabs} />
+        <Stack.Group screenOptions={{ presentation: 'modal' }} screenLayout={modalLayout}>
+          <Stack.Screen name={ROUTES.paywall} component={PaywallScreen} />
+          {/* Without Pro these screens do not exist, so losing it closes any that are open. */}
+          {isPro && (
+            <>
+              <Stack.Screen name={ROUTES.modes} component={ModesScreen} />
+              <Stack.Screen name={ROUTES.modeInfo} component={ModeInfoScreen} />
+              <Stack.Screen
+                name={ROUTES.colorDetail}
+                component={ColorDetailScreen}
+                options={{ presentation: 'fullScreenModal' }}
+              />
+              <Stack.Screen name={ROUTES.palette} component={PaletteScreen} />
+              <Stack.Screen name={ROUTES.export} component={ExportScreen} />
+            </>
+          )}
+        </Stack.Group>
+      </Stack.Navigator>
+    </NavigationContainer>
+  );
+}

@@ -1,0 +1,55 @@
+import { memo } from 'react';
+import { StyleSheet, Text, View } from 'react-native';
+import { IconButton } from '../../../components/IconButton';
+import { CARD, GAP, HUES, ROW, TYPE } from '../../../constants/tokens';
+import { moveInPalette, removeFromPalette } from '../../../stores/palettes';
+import { colorOfHex } from '../../../utils/color/specimen';
+
+export const PaletteColorRow = memo(function PaletteColorRow({ paletteId, hex, isFirst, isLast }) {
+  const { name } = colorOfHex(hex);
+  return (
+    <View testID="palette-color" style={styles.row}>
+      <View style={[styles.swatch, { backgroundColor: hex }]} />
+      <View style={styles.content}>
+        <View accessible style={styles.words}>
+          <Text style={styles.name}>{name}</Text>
+          <Text style={styles.hex}>{hex}</Text>
+        </View>
+        <View style={ROW}>
+          <IconButton
+            testID="move-up"
+            icon="arrow-up"
+            size={20}
+            label={`Move ${name} up`}
+            disabled={isFirst}
+            onPress={() => moveInPalette(paletteId, hex, -1)}
+          />
+          <IconButton
+            testID="move-down"
+            icon="arrow-down"
+            size={20}
+            label={`Move ${name} down`}
+            disabled={isLast}
+            onPress={() => moveInPalette(paletteId, hex, 1)}
+          />
+          <IconButton
+            testID="remove-color"
+            icon="remove-circle-outline"
+            ink={HUES.accent}
+            label={`Take ${name} out of the palette`}
+            onPress={() => removeFromPalette(paletteId, hex)}
+          />
+        </View>
+      </View>
+    </View>
+  );
+});
+
+const styles = StyleSheet.create({
+  row: { ...CARD, flexDirection: 'row', marginBottom: GAP.tight, overflow: 'hidden' },
+  swatch: { width: 48, borderRightWidth: 1, borderColor: HUES.hairline },
+  content: { ...ROW, flex: 1, flexWrap: 'wrap', paddingLeft: GAP.snug, paddingVertical: GAP.tight },
+  words: { flexGrow: 1, flexShrink: 1, flexBasis: 90 },
+  name: { ...TYPE.strong, fontSize: 14 },
+  hex: { ...TYPE.code, fontSize: 12, color: HUES.secondary },
+});
