@@ -3,7 +3,7 @@ import { GAP, HUES, ROUND, TYPE } from '../constants/tokens';
 import { Tappable } from './Tappable';
 
 /** A choice of one. `options` maps each id to `{ label }`; a chip's test id is `{name}-{id}`. */
-export function Chips({ name, label, options, chosen, onChoose }) {
+export function Chips({ name, label, options, chosen, onChoose, chipStyle }) {
   return (
     <View role="radiogroup" aria-label={label} style={styles.group}>
       {Object.entries(options).map(([id, option]) => (
@@ -14,7 +14,7 @@ export function Chips({ name, label, options, chosen, onChoose }) {
           label={option.label}
           aria-checked={id === chosen}
           onPress={() => onChoose(id)}
-          style={[styles.chip, id === chosen && styles.chosen]}
+          style={[styles.chip, chipStyle, id === chosen && styles.chosen]}
         >
           <Text style={[styles.text, id === chosen && styles.chosenText]}>{option.label}</Text>
         </Tappable>

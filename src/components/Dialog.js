@@ -3,6 +3,7 @@ import {
   KeyboardAvoidingView,
   Modal,
   Platform,
+  Pressable,
   ScrollView,
   StyleSheet,
   Text,
@@ -41,12 +42,6 @@ export function Dialog({ title, onClose, closesOutside = true, children }) {
     >
       <KeyboardAvoidingView behavior="padding" style={styles.scrim}>
         <View
-          testID="outside-dialog"
-          style={StyleSheet.absoluteFill}
-          onStartShouldSetResponder={() => closesOutside}
-          onResponderRelease={onClose}
-        />
-        <View
           onAccessibilityEscape={onClose}
           style={[
             styles.card,
@@ -60,6 +55,15 @@ export function Dialog({ title, onClose, closesOutside = true, children }) {
             {children(closeThen)}
           </ScrollView>
         </View>
+        {closesOutside && (
+          <Pressable
+            testID="outside-dialog"
+            role="button"
+            aria-label="Close"
+            onPress={onClose}
+            style={StyleSheet.absoluteFill}
+          />
+        )}
       </KeyboardAvoidingView>
       <ToastHost />
     </Modal>
@@ -76,6 +80,7 @@ const styles = StyleSheet.create({
   card: {
     ...COLUMN,
     flexShrink: 1,
+    zIndex: 1,
     overflow: 'hidden',
     borderRadius: ROUND.dialog,
     backgroundColor: HUES.card,

@@ -1,4 +1,4 @@
-import { StyleSheet, Text, View } from 'react-native';
+import { StyleSheet, Text, View, useWindowDimensions } from 'react-native';
 import { GAP, MONO, ROUND, ROW, WASH } from '../../constants/tokens';
 import { CODES } from '../../utils/color/forms';
 import { IconButton } from '../IconButton';
@@ -12,6 +12,8 @@ export function CodeRow({ code, text, ink, isRoomy, copier, onOpenForms }) {
   const formsLabel = `Other ${name} forms`;
   const openForms = () => onOpenForms(code);
   const fontSize = (isRoomy ? 22 : 17) * (text.length >= LONG_TEXT ? 0.72 : 1);
+  // With large text, the code drops below its label and has the row's whole width.
+  const flexBasis = 120 * useWindowDimensions().fontScale;
   return (
     <View style={[styles.row, { borderColor: ink + WASH.rule }]}>
       <CopyTarget
@@ -27,7 +29,7 @@ export function CodeRow({ code, text, ink, isRoomy, copier, onOpenForms }) {
       >
         <View style={styles.words}>
           <Text style={[styles.name, { color: ink }]}>{name}</Text>
-          <Text testID={`text-${code}`} style={[styles.code, { color: ink, fontSize }]}>
+          <Text testID={`text-${code}`} style={[styles.code, { color: ink, fontSize, flexBasis }]}>
             {text}
           </Text>
         </View>
@@ -60,6 +62,6 @@ const styles = StyleSheet.create({
   roomy: { minHeight: 58 },
   words: { ...ROW, flex: 1, flexWrap: 'wrap', columnGap: GAP.snug },
   name: { fontFamily: MONO, fontSize: 12, letterSpacing: 1 },
-  code: { fontFamily: MONO, flexGrow: 1, flexBasis: 150, flexShrink: 1 },
+  code: { fontFamily: MONO, flexGrow: 1, flexShrink: 1 },
   more: { marginRight: -GAP.snug },
 });

@@ -49,6 +49,7 @@ export function ExportScreen({ route }) {
           options={EXPORT_FORMATS}
           chosen={formatId}
           onChoose={setFormatId}
+          chipStyle={styles.format}
         />
         {isText ? (
           <ScrollView
@@ -70,6 +71,7 @@ export function ExportScreen({ route }) {
 }
 
 const styles = StyleSheet.create({
+  format: { minWidth: '30%' },
   preview: { ...CARD, flexGrow: 0, flexShrink: 0 },
   previewContent: { padding: GAP.base },
   text: { ...TYPE.code, fontSize: 13 },

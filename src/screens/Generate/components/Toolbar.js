@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { memo } from 'react';
-import { StyleSheet, Text } from 'react-native';
+import { StyleSheet, Text, View } from 'react-native';
 import { Icon } from '../../../components/Icon';
 import { IconButton } from '../../../components/IconButton';
 import { Tappable } from '../../../components/Tappable';
@@ -46,7 +46,10 @@ export function Toolbar({ hex, ink, onStar }) {
   const isSaved = useArchive(({ colors }) => colors.byHex.has(hex));
   return (
     <>
-      <BackButton ink={ink} />
+      {/* On web a disabled button lets taps through, which here would reach the swatch. */}
+      <View>
+        <BackButton ink={ink} />
+      </View>
       <ModeChip ink={ink} />
       <IconButton
         testID="star"

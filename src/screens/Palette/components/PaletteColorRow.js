@@ -1,5 +1,5 @@
 import { memo } from 'react';
-import { StyleSheet, Text, View } from 'react-native';
+import { StyleSheet, Text, View, useWindowDimensions } from 'react-native';
 import { IconButton } from '../../../components/IconButton';
 import { CARD, GAP, HUES, ROW, TYPE } from '../../../constants/tokens';
 import { moveInPalette, removeFromPalette } from '../../../stores/palettes';
@@ -7,11 +7,12 @@ import { colorOfHex } from '../../../utils/color/specimen';
 
 export const PaletteColorRow = memo(function PaletteColorRow({ paletteId, hex, isFirst, isLast }) {
   const { name } = colorOfHex(hex);
+  const { fontScale } = useWindowDimensions();
   return (
     <View testID="palette-color" style={styles.row}>
       <View style={[styles.swatch, { backgroundColor: hex }]} />
       <View style={styles.content}>
-        <View accessible style={styles.words}>
+        <View accessible style={[styles.words, { flexBasis: 90 * fontScale }]}>
           <Text style={styles.name}>{name}</Text>
           <Text style={styles.hex}>{hex}</Text>
         </View>
@@ -49,7 +50,7 @@ const styles = StyleSheet.create({
   row: { ...CARD, flexDirection: 'row', marginBottom: GAP.tight, overflow: 'hidden' },
   swatch: { width: 48, borderRightWidth: 1, borderColor: HUES.hairline },
   content: { ...ROW, flex: 1, flexWrap: 'wrap', paddingLeft: GAP.snug, paddingVertical: GAP.tight },
-  words: { flexGrow: 1, flexShrink: 1, flexBasis: 90 },
+  words: { flexGrow: 1, flexShrink: 1 },
   name: { ...TYPE.strong, fontSize: 14 },
   hex: { ...TYPE.code, fontSize: 12, color: HUES.secondary },
 });
