@@ -43,7 +43,10 @@ module.exports = defineConfig([
     files: ['*.config.js', 'scripts/**', 'bench/**', 'e2e/**', 'test/**', '**/*.test.js'],
     languageOptions: { globals: globals.node },
   },
-  { files: ['test/**', '**/*.test.js'], languageOptions: { globals: globals.jest } },
+  {
+    files: ['test/**', '**/*.test.js'],
+    languageOptions: { globals: { ...globals.jest, device: 'readonly' } },
+  },
   // Playwright calls a fixture's second argument `use`, which is not a React hook.
   { files: ['e2e/**'], rules: { 'react-hooks/rules-of-hooks': 'off' } },
 ]);

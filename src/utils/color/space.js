@@ -1,5 +1,5 @@
 // Conversions. An `rgb` is always `{ r, g, b }` in integers from 0 to 255.
-import { convertHslToRgb, convertRgbToHsl, convertRgbToLab65, convertRgbToLrgb } from 'culori/fn';
+import { convertHslToRgb, convertRgbToHsl, convertRgbToLab65, convertRgbToLrgb } from './culori';
 
 const BYTES = Array.from({ length: 256 }, (_, byte) => byte);
 const HEX_PAIRS = BYTES.map((byte) => byte.toString(16).padStart(2, '0').toUpperCase());

@@ -1,0 +1,20 @@
+import { fireEvent, render } from '@testing-library/react-native';
+import { Text } from 'react-native';
+import { CrashGuard } from './CrashGuard';
+
+test('a crash while rendering offers a retry that brings the screen back', () => {
+  jest.spyOn(console, 'error').mockImplementation(() => {});
+  let isBroken = true;
+  function Screen() {
+    if (isBroken) throw new Error('Broken');
+    return <Text>Working</Text>;
+  }
+  const view = render(
+    <CrashGuard>
+      <Screen />
+    </CrashGuard>,
+  );
+  isBroken = false;
+  fireEvent.press(view.getByRole('button', { name: 'Try again' }));
+  expect(view.getByText('Working')).toBeTruthy();
+});
