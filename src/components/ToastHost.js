@@ -1,17 +1,19 @@
 import { Platform, StyleSheet, Text, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Toast from 'react-native-toast-message';
-import { CONTENT_WIDTH, GAP, HUES, ROUND, ROW, TYPE } from '../constants/tokens';
+import { CONTENT_WIDTH, GAP, HUES, ROUND, ROW, TARGET, TYPE } from '../constants/tokens';
+import { useNoticeCount } from '../services/notices';
 import { Icon } from './Icon';
 
 // Phones are told to speak a notice when it is shown; a browser needs a live region.
 const LIVE_REGION = Platform.OS === 'web' ? { role: 'status' } : null;
 
-function renderNotice({ type, isVisible, text1, text2, props }) {
+function Notice({ type, isVisible, text1, text2, props }) {
+  const isNewest = useNoticeCount() === props.serial;
   const isProblem = type === 'error';
   return (
     <View style={styles.lane} {...LIVE_REGION}>
-      {isVisible && (
+      {isVisible && isNewest && (
         <View key={props.serial} testID="toast" style={[styles.toast, isProblem && styles.problem]}>
           <Icon name={isProblem ? 'alert-circle' : 'checkmark-circle'} color={HUES.card} />
           <View style={styles.words}>
@@ -24,6 +26,7 @@ function renderNotice({ type, isVisible, text1, text2, props }) {
   );
 }
 
+const renderNotice = (notice) => <Notice {...notice} />;
 const CONFIG = { success: renderNotice, error: renderNotice };
 const AT_ONCE = { type: 'timing', duration: 0 };
 
@@ -46,6 +49,7 @@ const styles = StyleSheet.create({
   toast: {
     ...ROW,
     gap: GAP.tight,
+    minHeight: TARGET,
     maxWidth: CONTENT_WIDTH,
     paddingVertical: GAP.tight,
     paddingLeft: GAP.snug,

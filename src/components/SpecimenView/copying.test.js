@@ -181,9 +181,10 @@ test('a form made the row’s own is shown, copied and kept across a restart', a
   expect(device.clipboard.text).toBe(`Dark Sky Blue\n#3A7BD5\n58, 123, 213\n${text}`);
 });
 
-test('a failure in the dialog offers the text there', async () => {
+test('a failure in the dialog offers the text there, and ends an earlier confirmation beneath it', async () => {
   const app = await start();
-  device.clipboard.script = [{ fails: 'rejection' }];
-  await app.tap('forms-rgb', 'form-rgb-css');
+  device.clipboard.script = [{}, { fails: 'rejection' }];
+  await app.tap('code-hex', 'forms-rgb', 'form-rgb-css');
+  expect(app.queryByText(/Copied/, { includeHiddenElements: true })).toBeNull();
   expect(app.text('dialog')).toContain('by handrgb(58, 123, 213)');
 });
