@@ -1,8 +1,19 @@
+import { useRef } from 'react';
 import { Pressable, StyleSheet } from 'react-native';
 import { HUES, TARGET, WASH } from '../constants/tokens';
 
 /** The base of every control: a thumb-sized target with a role that shows when it is pressed. */
-export function Tappable({ label, ink = HUES.text, pressedStyle, style, ...props }) {
+export function Tappable({ label, ink = HUES.text, pressedStyle, style, onLongPress, ...props }) {
+  const wasHeld = useRef(false);
+  // A browser clicks whatever is under a finger as it lifts, such as the dialog that it just opened.
+  const holding = onLongPress && {
+    onTouchStart: () => (wasHeld.current = false),
+    onLongPress() {
+      wasHeld.current = true;
+      onLongPress();
+    },
+    onTouchEnd: (event) => wasHeld.current && event.preventDefault(),
+  };
   return (
     <Pressable
       role="button"
@@ -15,6 +26,7 @@ export function Tappable({ label, ink = HUES.text, pressedStyle, style, ...props
         pressed && (pressedStyle ?? { backgroundColor: ink + WASH.pressed }),
         props.disabled && styles.disabled,
       ]}
+      {...holding}
       {...props}
     />
   );
