@@ -35,6 +35,7 @@ module.exports = defineConfig([
   },
   {
     files: ['src/utils/**', 'src/constants/**'],
+    ignores: ['**/*.test.js'],
     rules: {
       'no-restricted-imports': ['error', { patterns: ['react', 'react-native*', 'expo*'] }],
     },
@@ -47,6 +48,6 @@ module.exports = defineConfig([
     files: ['test/**', '**/*.test.js'],
     languageOptions: { globals: { ...globals.jest, device: 'readonly' } },
   },
-  // Playwright calls a fixture's second argument `use`, which is not a React hook.
-  { files: ['e2e/**'], rules: { 'react-hooks/rules-of-hooks': 'off' } },
+  // A Playwright fixture names its needs in a pattern, even an empty one, and its `use` is no hook.
+  { files: ['e2e/**'], rules: { 'no-empty-pattern': 'off', 'react-hooks/rules-of-hooks': 'off' } },
 ]);

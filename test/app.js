@@ -2,7 +2,7 @@
 
 let running = null;
 
-beforeEach(() => jest.useFakeTimers({ now: new Date('2027-01-06T12:00:00Z') }));
+beforeEach(() => jest.useFakeTimers({ now: Date.parse('2027-01-06T12:00:00Z') }));
 
 afterEach(async () => {
   await running?.stop();
@@ -14,10 +14,13 @@ afterEach(async () => {
  * A release build talks to the expo-iap stand-in, and any other to the test store.
  */
 export async function startApp(entries = {}, { url = null, isRelease = false } = {}) {
+  const now = Date.now();
   await running?.stop();
   device.disk.fill(entries);
   jest.resetModules();
   const { act, cleanup, fireEvent, render } = require('@testing-library/react-native/pure');
+  // Loading the testing library resets the fake clock.
+  jest.setSystemTime(now);
   const { AccessibilityInfo, AppState, Linking } = require('react-native');
   Linking.getInitialURL.mockResolvedValue(url);
   // The purchase service is chosen as its module loads; React's test tools need development mode.
@@ -41,6 +44,7 @@ export async function startApp(entries = {}, { url = null, isRelease = false } =
   running = {
     ...view,
     get,
+    act,
     wait,
     fireEvent,
     has: (id) => view.queryAllByTestId(id).length > 0,

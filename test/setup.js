@@ -12,6 +12,7 @@ const { OS } = Platform;
 beforeEach(() => {
   globalThis.device = {
     os: OS,
+    isExpoGo: false,
     disk: createDisk(),
     clipboard: createClipboard(),
     iap: createIap(OS),
@@ -24,6 +25,9 @@ beforeEach(() => {
 });
 
 jest.mock('@react-native-async-storage/async-storage', () => globalThis.device.disk.connect());
+jest.mock('expo/src/environment/ExpoGo', () => ({
+  isRunningInExpoGo: () => globalThis.device.isExpoGo,
+}));
 jest.mock('expo-clipboard', () => globalThis.device.clipboard);
 jest.mock('expo-iap', () => globalThis.device.iap.module);
 jest.mock('expo-linking', () => ({ openURL: globalThis.device.openURL }));

@@ -77,6 +77,7 @@ export function createIap(os) {
   }
 
   store.module = {
+    __esModule: true,
     purchaseUpdatedListener: (listener) => listeners.updated.push(listener),
     purchaseErrorListener: (listener) => listeners.error.push(listener),
     async initConnection() {
