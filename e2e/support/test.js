@@ -7,7 +7,6 @@ export { expect };
 /** Every test also fails on a page error, or on a request that leaves the app's origin. */
 export const test = base.extend({
   origin: [
-    // Playwright reads a fixture's needs from this pattern, so it must be there even when empty.
     async ({}, use) => {
       const server = await serveBuild();
       await use(server.origin);
