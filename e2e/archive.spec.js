@@ -135,12 +135,18 @@ test('10,000 saved colors open newest first with few tiles mounted, and survive 
   expect(storedCount).toBe(10001);
 });
 
-test('a selection of 101 is refused as a palette, and stays selected', async ({ app, page }) => {
-  const hexes = distinctHexes(101, 12);
+test('a large selection is refused as a palette, stays selected and exports whole', async ({
+  app,
+  page,
+}) => {
+  const hexes = distinctHexes(125, 12);
   await app.open({ ...withPro(), ...withSaved(hexes) });
   await app.tap('tab-archive', 'select');
   for (const hex of hexes.reverse()) await page.getByLabel(hex).click();
   await app.tap('create-palette');
   await expect(app.get('toast')).toContainText('up to 100 colors');
-  await expect(page.getByText('101 selected')).toBeVisible();
+  await expect(page.getByText('125 selected')).toBeVisible();
+  await app.tap('export-selection', 'copy-export');
+  await expect(page.getByText('Showing the first 120 lines')).toBeVisible();
+  await expect.poll(app.clipboard).toBe(hexes.join('\n'));
 });

@@ -1,15 +1,22 @@
+import { memo } from 'react';
 import { StyleSheet } from 'react-native';
 import { HUES, ROUND } from '../constants/tokens';
 import { Icon } from './Icon';
 import { Tappable } from './Tappable';
 
-export function IconButton({ icon, size, ink = HUES.text, style, ...props }) {
+export const IconButton = memo(function IconButton({
+  icon,
+  size,
+  ink = HUES.text,
+  style,
+  ...props
+}) {
   return (
     <Tappable ink={ink} style={[styles.button, style]} {...props}>
       <Icon name={icon} size={size} color={ink} />
     </Tappable>
   );
-}
+});
 
 const styles = StyleSheet.create({
   button: { alignItems: 'center', justifyContent: 'center', borderRadius: ROUND.pill },

@@ -1,4 +1,4 @@
-import { useEffect, useState } from 'react';
+import { useEffect, useMemo, useState } from 'react';
 import { CONFIRMATION_MS } from '../constants/timings';
 import { requestCopy } from '../services/copyQueue';
 import { showConfirmation, showProblem } from '../services/notices';
@@ -19,13 +19,17 @@ export function useCopy(subject) {
     return () => clearTimeout(timer);
   }, [result]);
 
-  const copy = proOnly((label, text, summary = text) =>
-    requestCopy(text, (isCopied) => {
-      setResult({ isCopied, text, subject });
-      if (!isCopied) return showProblem("Couldn't copy");
-      showConfirmation(`Copied ${label}`, summary);
-      return vibrateIfAllowed('success');
-    }),
+  const copy = useMemo(
+    () =>
+      proOnly((label, text, summary = text) =>
+        requestCopy(text, (isCopied) => {
+          setResult({ isCopied, text, subject });
+          if (!isCopied) return showProblem("Couldn't copy");
+          showConfirmation(`Copied ${label}`, summary);
+          return vibrateIfAllowed('success');
+        }),
+      ),
+    [subject],
   );
 
   return {

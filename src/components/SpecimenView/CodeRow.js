@@ -1,3 +1,4 @@
+import { memo, useCallback } from 'react';
 import { StyleSheet, Text, View, useWindowDimensions } from 'react-native';
 import { GAP, MONO, ROUND, ROW, WASH } from '../../constants/tokens';
 import { CODES } from '../../utils/color/forms';
@@ -7,10 +8,18 @@ import { CopyTarget } from './CopyTarget';
 /** Longer than any standard form. */
 const LONG_TEXT = 18;
 
-export function CodeRow({ code, text, ink, isRoomy, copier, onOpenForms }) {
+export const CodeRow = memo(function CodeRow({
+  code,
+  text,
+  ink,
+  isRoomy,
+  copy,
+  isCopied,
+  onOpenForms,
+}) {
   const name = CODES[code].label;
   const formsLabel = `Other ${name} forms`;
-  const openForms = () => onOpenForms(code);
+  const openForms = useCallback(() => onOpenForms(code), [code, onOpenForms]);
   const fontSize = (isRoomy ? 22 : 17) * (text.length >= LONG_TEXT ? 0.72 : 1);
   // With large text, the code drops below its label and has the row's whole width.
   const flexBasis = 120 * useWindowDimensions().fontScale;
@@ -21,7 +30,8 @@ export function CodeRow({ code, text, ink, isRoomy, copier, onOpenForms }) {
         name={name}
         text={text}
         ink={ink}
-        copier={copier}
+        copy={copy}
+        isCopied={isCopied}
         onLongPress={openForms}
         accessibilityActions={[{ name: 'forms', label: formsLabel }]}
         onAccessibilityAction={openForms}
@@ -45,7 +55,7 @@ export function CodeRow({ code, text, ink, isRoomy, copier, onOpenForms }) {
       />
     </View>
   );
-}
+});
 
 const styles = StyleSheet.create({
   row: { ...ROW, borderTopWidth: 1 },

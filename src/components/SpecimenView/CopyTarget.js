@@ -6,7 +6,7 @@ import { Tappable } from '../Tappable';
 const LIFT_TO_PRESS_MS = 300;
 
 /** Copies the text that it had when the finger came down, and shows a check mark once it has. */
-export function CopyTarget({ name, text, copier, ink, children, ...props }) {
+export function CopyTarget({ name, text, copy, isCopied, ink, children, ...props }) {
   const touch = useRef(null);
 
   function onPressIn() {
@@ -19,7 +19,7 @@ export function CopyTarget({ name, text, copier, ink, children, ...props }) {
 
   function onPress() {
     const isSameTouch = touch.current && Date.now() - touch.current.liftedAt < LIFT_TO_PRESS_MS;
-    copier.copy(name, isSameTouch ? touch.current.text : text);
+    copy(name, isSameTouch ? touch.current.text : text);
     touch.current = null;
   }
 
@@ -33,11 +33,7 @@ export function CopyTarget({ name, text, copier, ink, children, ...props }) {
       {...props}
     >
       {children}
-      <Icon
-        name={copier.copiedText === text ? 'checkmark' : 'copy-outline'}
-        size={20}
-        color={ink}
-      />
+      <Icon name={isCopied ? 'checkmark' : 'copy-outline'} size={20} color={ink} />
     </Tappable>
   );
 }

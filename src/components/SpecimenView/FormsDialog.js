@@ -26,7 +26,8 @@ function FormRow({ code, form, color, isRowForm, copier }) {
         testID={`form-${code}-${form}`}
         name={CODES[code].label}
         text={text}
-        copier={copier}
+        copy={copier.copy}
+        isCopied={copier.copiedText === text}
         style={styles.target}
       >
         <View style={styles.words}>

@@ -34,6 +34,22 @@ export function SpecimenView({ hex, toolbar, footer, hint, onSwatchPress }) {
   const isRoomy = width >= ROOMY.width && height >= ROOMY.height;
   const fill = { backgroundColor: hex };
 
+  function renderRow(code) {
+    const text = codeText(color, code, forms[code]);
+    return (
+      <CodeRow
+        key={code}
+        code={code}
+        text={text}
+        ink={ink}
+        isRoomy={isRoomy}
+        copy={copier.copy}
+        isCopied={copier.copiedText === text}
+        onOpenForms={setOpenCode}
+      />
+    );
+  }
+
   return (
     <View style={[styles.screen, fill]}>
       {isFocused && <StatusBar style={readout.ink === 'white' ? 'light' : 'dark'} />}
@@ -76,17 +92,7 @@ export function SpecimenView({ hex, toolbar, footer, hint, onSwatchPress }) {
         {/* A real view across the whole width, so that a tap beside a row cannot reach the swatch. */}
         <View collapsable={false}>
           <View style={styles.column}>
-            {CODE_IDS.map((code) => (
-              <CodeRow
-                key={code}
-                code={code}
-                text={codeText(color, code, forms[code])}
-                ink={ink}
-                isRoomy={isRoomy}
-                copier={copier}
-                onOpenForms={setOpenCode}
-              />
-            ))}
+            {CODE_IDS.map(renderRow)}
             <ContrastBlock hex={hex} readout={readout} ink={ink} isRoomy={isRoomy} />
             {footer && <View style={{ paddingBottom: insets.bottom }}>{footer(ink)}</View>}
           </View>

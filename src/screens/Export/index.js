@@ -1,11 +1,11 @@
-import { ScrollView, StyleSheet, Text } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { Button, ButtonRow } from '../../components/Button';
 import { Chips } from '../../components/Chips';
 import { Page, PageBody } from '../../components/Page';
-import { CARD, GAP, TYPE } from '../../constants/tokens';
 import { EXPORT_FORMATS } from '../../utils/export/formats';
 import { counted } from '../../utils/wording';
 import { SheetPreview } from './components/SheetPreview';
+import { TextPreview } from './components/TextPreview';
 import { useExport } from './useExport';
 
 export function ExportScreen({ route }) {
@@ -51,20 +51,7 @@ export function ExportScreen({ route }) {
           onChoose={setFormatId}
           chipStyle={styles.format}
         />
-        {isText ? (
-          <ScrollView
-            horizontal
-            tabIndex={0}
-            style={styles.preview}
-            contentContainerStyle={styles.previewContent}
-          >
-            <Text testID="text-preview" selectable style={styles.text}>
-              {text}
-            </Text>
-          </ScrollView>
-        ) : (
-          <SheetPreview {...sheet} />
-        )}
+        {isText ? <TextPreview text={text} /> : <SheetPreview {...sheet} />}
       </PageBody>
     </Page>
   );
@@ -72,7 +59,4 @@ export function ExportScreen({ route }) {
 
 const styles = StyleSheet.create({
   format: { minWidth: '30%' },
-  preview: { ...CARD, flexGrow: 0, flexShrink: 0 },
-  previewContent: { padding: GAP.base },
-  text: { ...TYPE.code, fontSize: 13 },
 });

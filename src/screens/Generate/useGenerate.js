@@ -1,3 +1,4 @@
+import { useCallback } from 'react';
 import { useColorRemoval } from '../../hooks/useColorRemoval';
 import { saveColor, useArchive } from '../../stores/archive';
 import { currentSpecimen, generate, useGenerator } from '../../stores/generator';
@@ -13,11 +14,12 @@ export function useGenerate() {
   const isFirstColor = useGenerator(({ history }) => history.length === 1);
   const { remove, question } = useColorRemoval();
 
-  function toggleSaved() {
-    if (useArchive.getState().colors.byHex.has(specimen.hex)) remove(specimen.hex);
-    else saveColor(specimen);
+  const toggleSaved = useCallback(() => {
+    const current = currentSpecimen(useGenerator.getState());
+    if (useArchive.getState().colors.byHex.has(current.hex)) remove(current.hex);
+    else saveColor(current);
     vibrateIfAllowed('tap');
-  }
+  }, [remove]);
 
   return { specimen, isFirstColor, next, toggleSaved, question };
 }
