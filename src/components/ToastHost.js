@@ -1,19 +1,20 @@
+import { useId, useLayoutEffect } from 'react';
 import { Platform, StyleSheet, Text, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Toast from 'react-native-toast-message';
+import { create } from 'zustand';
 import { CONTENT_WIDTH, GAP, HUES, ROUND, ROW, TARGET, TYPE } from '../constants/tokens';
-import { useNoticeCount } from '../services/notices';
+import { useNotice } from '../services/notices';
 import { Icon } from './Icon';
 
 // Phones are told to speak a notice when it is shown; a browser needs a live region.
 const LIVE_REGION = Platform.OS === 'web' ? { role: 'status' } : null;
 
-function Notice({ type, isVisible, text1, text2, props }) {
-  const isNewest = useNoticeCount() === props.serial;
+function renderNotice({ type, isVisible, text1, text2, props }) {
   const isProblem = type === 'error';
   return (
     <View style={styles.lane} {...LIVE_REGION}>
-      {isVisible && isNewest && (
+      {isVisible && (
         <View key={props.serial} testID="toast" style={[styles.toast, isProblem && styles.problem]}>
           <Icon name={isProblem ? 'alert-circle' : 'checkmark-circle'} color={HUES.card} />
           <View style={styles.words}>
@@ -26,13 +27,16 @@ function Notice({ type, isVisible, text1, text2, props }) {
   );
 }
 
-const renderNotice = (notice) => <Notice {...notice} />;
 const CONFIG = { success: renderNotice, error: renderNotice };
 const AT_ONCE = { type: 'timing', duration: 0 };
 
-/** Where notices appear. A native modal covers the host beneath it, so each has its own. */
-export function ToastHost() {
+function NoticeToast() {
   const { top } = useSafeAreaInsets();
+  const { serial, endsAt, type, text1, text2 } = useNotice();
+  useLayoutEffect(() => {
+    const visibilityTime = endsAt - Date.now();
+    if (visibilityTime > 0) Toast.show({ type, text1, text2, visibilityTime, props: { serial } });
+  }, [serial, endsAt, type, text1, text2]);
   return (
     <Toast
       config={CONFIG}
@@ -41,6 +45,21 @@ export function ToastHost() {
       animationConfig={AT_ONCE}
     />
   );
+}
+
+const useHosts = create(() => ({ ids: [] }));
+
+/**
+ * Where notices appear. A native modal covers the host beneath it, so each has its own. Only the
+ * topmost holds a Toast: given several, the library uses whichever rendered last.
+ */
+export function ToastHost() {
+  const id = useId();
+  useLayoutEffect(() => {
+    useHosts.setState(({ ids }) => ({ ids: [...ids, id] }));
+    return () => useHosts.setState(({ ids }) => ({ ids: ids.filter((other) => other !== id) }));
+  }, [id]);
+  return useHosts(({ ids }) => ids[ids.length - 1] === id) && <NoticeToast />;
 }
 
 const styles = StyleSheet.create({

@@ -1,15 +1,18 @@
 import { AccessibilityInfo } from 'react-native';
-import Toast from 'react-native-toast-message';
 import { create } from 'zustand';
 import { CONFIRMATION_MS, PROBLEM_MS } from '../constants/timings';
 
-/** Counts the notices. A toast host hides its own once another host has a newer one. */
-export const useNoticeCount = create(() => 0);
+/** The newest notice, which the topmost ToastHost shows until `endsAt`. */
+export const useNotice = create(() => ({ serial: 0, endsAt: 0 }));
 
-const notice = (type, visibilityTime) => (text1, text2) => {
-  const serial = useNoticeCount.getState() + 1;
-  useNoticeCount.setState(serial);
-  Toast.show({ type, text1, text2, visibilityTime, props: { serial } });
+const notice = (type, duration) => (text1, text2) => {
+  useNotice.setState(({ serial }) => ({
+    serial: serial + 1,
+    type,
+    text1,
+    text2,
+    endsAt: Date.now() + duration,
+  }));
   AccessibilityInfo.announceForAccessibility(text2 ? `${text1}: ${text2}` : text1);
 };
 

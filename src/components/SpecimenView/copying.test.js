@@ -170,6 +170,19 @@ test.each([
   expect(app.text('dialog')).toContain('Copied HEX0xFF3A7BD5');
 });
 
+test('toasts stay above a dialog opened while one was showing, and outlast its closing', async () => {
+  const app = await start();
+  await app.tap('code-hex', 'forms-rgb');
+  await app.wait(2000);
+  await app.tap('form-rgb-css');
+  expect(app.text('dialog')).toContain('Copied RGB');
+  await app.wait(1000);
+  await app.tap('done');
+  expect(app.text('toast')).toContain('Copied RGB');
+  await app.wait(600);
+  expect(app.has('toast')).toBe(false);
+});
+
 test('a form made the row’s own is shown, copied and kept across a restart', async () => {
   let app = await start();
   await app.tap('forms-hsl', 'use-hsl-css');

@@ -11,11 +11,11 @@ import { useArchive } from '../../../stores/archive';
 import { addToPalette, createPalette } from '../../../stores/palettes';
 import { paletteSize } from '../../../utils/wording';
 
+const confirm = () => showConfirmation('Added to palette');
+
 export function AddToPaletteDialog({ hex, onClose }) {
   const palettes = useArchive((state) => state.palettes);
   const [isNaming, setIsNaming] = useState(palettes.length === 0);
-  // The notice waits a turn, or it would go to the dialog's own toast host as that unmounts.
-  const confirm = () => setTimeout(() => showConfirmation('Added to palette'), 0);
 
   function add(id, closeThen) {
     const problem = addToPalette(id, hex);
