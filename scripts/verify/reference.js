@@ -52,7 +52,7 @@ const TO_XYZ = [
   [7918 / 409605, 87881 / 737289, 1001167 / 1053270],
 ];
 
-export function referenceLab(r, g, b) {
+function referenceLab(r, g, b) {
   const [x, y, z] = TO_XYZ.map(([kr, kg, kb]) => {
     const t = (kr * linear(r) + kg * linear(g) + kb * linear(b)) / (kr + kg + kb);
     return t > 216 / 24389 ? Math.cbrt(t) : ((24389 / 27) * t + 16) / 116;

@@ -27,7 +27,7 @@ function renderNotice({ type, isVisible, text1, text2, props }) {
   );
 }
 
-const CONFIG = { success: renderNotice, error: renderNotice };
+const RENDERERS = { success: renderNotice, error: renderNotice };
 const AT_ONCE = { type: 'timing', duration: 0 };
 
 function NoticeToast() {
@@ -39,7 +39,7 @@ function NoticeToast() {
   }, [serial, endsAt, type, text1, text2]);
   return (
     <Toast
-      config={CONFIG}
+      config={RENDERERS}
       topOffset={top + GAP.tight}
       swipeable={false}
       animationConfig={AT_ONCE}

@@ -1,7 +1,7 @@
 import { rgbOfHsl } from './space';
 
 /** 360° divided by the golden ratio. */
-export const SPREAD_STEP = 222.4922;
+const SPREAD_STEP = 222.4922;
 
 const WHOLE_WHEEL = [0, 360];
 

@@ -46,7 +46,6 @@ export function drawSheet(Skia, typeface, colors, index) {
     });
   });
 
-  surface.flush();
   const image = surface.makeImageSnapshot();
   const png = image.encodeToBase64();
   [image, large, small, paint, surface].forEach((held) => held.dispose());
