@@ -16,7 +16,7 @@ export function Chips({ name, label, options, chosen, onChoose, chipStyle }) {
           onPress={() => onChoose(id)}
           style={[styles.chip, chipStyle, id === chosen && styles.chosen]}
         >
-          <Text style={[styles.text, id === chosen && styles.chosenText]}>{option.label}</Text>
+          <Text style={[TYPE.label, id === chosen && styles.chosenText]}>{option.label}</Text>
         </Tappable>
       ))}
     </View>
@@ -36,6 +36,5 @@ const styles = StyleSheet.create({
     backgroundColor: HUES.card,
   },
   chosen: { borderColor: HUES.chosenText, backgroundColor: HUES.chosen },
-  text: { ...TYPE.strong, fontSize: 14 },
   chosenText: { color: HUES.chosenText },
 });

@@ -31,10 +31,12 @@ export const TYPE = {
   title: { fontSize: 28, fontWeight: '700', color: HUES.text },
   header: { fontSize: 18, fontWeight: '600', color: HUES.text },
   strong: { fontSize: 16, fontWeight: '600', color: HUES.text },
+  label: { fontSize: 14, fontWeight: '600', color: HUES.text },
   body: { fontSize: 16, color: HUES.text },
   note: { fontSize: 14, color: HUES.secondary },
   caption: { fontSize: 12, color: HUES.secondary },
   code: { fontSize: 14, fontFamily: MONO, color: HUES.text },
+  codeCaption: { fontSize: 12, fontFamily: MONO, color: HUES.secondary },
 };
 
 export const CARD = {

@@ -40,8 +40,8 @@ export const ColorTile = memo(function ColorTile({
         )}
       </View>
       <View style={styles.words}>
-        <Text style={styles.name}>{color.name}</Text>
-        <Text style={styles.hex}>{hex}</Text>
+        <Text style={TYPE.label}>{color.name}</Text>
+        <Text style={TYPE.codeCaption}>{hex}</Text>
       </View>
     </Tappable>
   );
@@ -58,6 +58,4 @@ const styles = StyleSheet.create({
     borderColor: HUES.hairline,
   },
   words: { paddingHorizontal: GAP.snug, paddingVertical: GAP.tight },
-  name: { ...TYPE.strong, fontSize: 14 },
-  hex: { ...TYPE.code, fontSize: 12, color: HUES.secondary },
 });

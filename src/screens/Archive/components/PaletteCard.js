@@ -3,13 +3,13 @@ import { StyleSheet, Text } from 'react-native';
 import { ColorDots } from '../../../components/ColorDots';
 import { Tappable } from '../../../components/Tappable';
 import { CARD, GAP, TYPE } from '../../../constants/tokens';
-import { paletteSize } from '../../../utils/wording';
+import { paletteLabel, paletteSize } from '../../../utils/wording';
 
 export const PaletteCard = memo(function PaletteCard({ palette, onOpen }) {
   return (
     <Tappable
       testID="palette-card"
-      label={`${palette.name}, ${paletteSize(palette)}`}
+      label={paletteLabel(palette)}
       onPress={() => onOpen(palette.id)}
       style={styles.card}
     >

@@ -9,7 +9,7 @@ import { GAP, HUES, ROUND, ROW, TYPE } from '../../../constants/tokens';
 import { showConfirmation, showProblem } from '../../../services/notices';
 import { useArchive } from '../../../stores/archive';
 import { addToPalette, createPalette } from '../../../stores/palettes';
-import { paletteSize } from '../../../utils/wording';
+import { paletteLabel, paletteSize } from '../../../utils/wording';
 
 const confirm = () => showConfirmation('Added to palette');
 
@@ -43,7 +43,7 @@ export function AddToPaletteDialog({ hex, onClose }) {
               <Tappable
                 key={palette.id}
                 testID="palette-choice"
-                label={`${palette.name}, ${paletteSize(palette)}`}
+                label={paletteLabel(palette)}
                 onPress={() => add(palette.id, closeThen)}
                 style={styles.choice}
               >

@@ -13,8 +13,8 @@ export const PaletteColorRow = memo(function PaletteColorRow({ paletteId, hex, i
       <View style={[styles.swatch, { backgroundColor: hex }]} />
       <View style={styles.content}>
         <View accessible style={[styles.words, { flexBasis: 90 * fontScale }]}>
-          <Text style={styles.name}>{name}</Text>
-          <Text style={styles.hex}>{hex}</Text>
+          <Text style={TYPE.label}>{name}</Text>
+          <Text style={TYPE.codeCaption}>{hex}</Text>
         </View>
         <View style={ROW}>
           <IconButton
@@ -51,6 +51,4 @@ const styles = StyleSheet.create({
   swatch: { width: 48, borderRightWidth: 1, borderColor: HUES.hairline },
   content: { ...ROW, flex: 1, flexWrap: 'wrap', paddingLeft: GAP.snug, paddingVertical: GAP.tight },
   words: { flexGrow: 1, flexShrink: 1 },
-  name: { ...TYPE.strong, fontSize: 14 },
-  hex: { ...TYPE.code, fontSize: 12, color: HUES.secondary },
 });
