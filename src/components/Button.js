@@ -1,11 +1,11 @@
 import { ActivityIndicator, StyleSheet, Text, View } from 'react-native';
-import { GAP, HUES, ROUND, ROW, TYPE } from '../constants/tokens';
+import { GAP, ROUND, ROW, THEME, TYPE } from '../constants/tokens';
 import { DIMMED, Tappable } from './Tappable';
 
 /** `kind` is `filled` for the main action, `outlined` for the others, or `bare` in a header. */
 export function Button({ title, kind = 'outlined', ink, isBusy = false, ...props }) {
   const isFilled = kind === 'filled';
-  const color = ink ?? (isFilled ? HUES.card : HUES.accentText);
+  const color = ink ?? (isFilled ? THEME.card : THEME.accentText);
   return (
     <Tappable
       label={title}
@@ -28,14 +28,14 @@ const styles = StyleSheet.create({
   button: {
     ...ROW,
     justifyContent: 'center',
-    gap: GAP.tight,
+    gap: GAP.x2,
     maxWidth: '100%',
-    paddingHorizontal: GAP.snug,
-    paddingVertical: GAP.tight,
+    paddingHorizontal: GAP.x3,
+    paddingVertical: GAP.x2,
     borderRadius: ROUND.control,
   },
-  filled: { flexGrow: 1, backgroundColor: HUES.accentText },
+  filled: { flexGrow: 1, backgroundColor: THEME.accentText },
   outlined: { flexGrow: 1, borderWidth: 1 },
   title: { ...TYPE.strong, flexShrink: 1, textAlign: 'center' },
-  row: { flexDirection: 'row', flexWrap: 'wrap', gap: GAP.tight, alignSelf: 'stretch' },
+  row: { flexDirection: 'row', flexWrap: 'wrap', gap: GAP.x2, alignSelf: 'stretch' },
 });

@@ -1,5 +1,5 @@
 import { StyleSheet, Text, View } from 'react-native';
-import { GAP, HUES, ROUND, TYPE } from '../constants/tokens';
+import { GAP, ROUND, THEME, TYPE } from '../constants/tokens';
 import { Tappable } from './Tappable';
 
 /** A choice of one. `options` maps each id to `{ label }`; a chip's test id is `{name}-{id}`. */
@@ -24,17 +24,17 @@ export function Chips({ name, label, options, chosen, onChoose, chipStyle }) {
 }
 
 const styles = StyleSheet.create({
-  group: { flexDirection: 'row', flexWrap: 'wrap', gap: GAP.tight },
+  group: { flexDirection: 'row', flexWrap: 'wrap', gap: GAP.x2 },
   chip: {
     flexGrow: 1,
     alignItems: 'center',
     justifyContent: 'center',
-    paddingHorizontal: GAP.snug,
+    paddingHorizontal: GAP.x3,
     borderRadius: ROUND.pill,
     borderWidth: 1,
-    borderColor: HUES.outline,
-    backgroundColor: HUES.card,
+    borderColor: THEME.outline,
+    backgroundColor: THEME.card,
   },
-  chosen: { borderColor: HUES.chosenText, backgroundColor: HUES.chosen },
-  chosenText: { color: HUES.chosenText },
+  chosen: { borderColor: THEME.chosenText, backgroundColor: THEME.chosen },
+  chosenText: { color: THEME.chosenText },
 });

@@ -1,5 +1,5 @@
 import { StyleSheet, View } from 'react-native';
-import { HUES, ROW } from '../constants/tokens';
+import { ROW, THEME } from '../constants/tokens';
 
 const SIZE = 26;
 const OVERLAP = 9;
@@ -23,6 +23,6 @@ const styles = StyleSheet.create({
     marginLeft: -OVERLAP,
     borderRadius: SIZE / 2,
     borderWidth: 2,
-    borderColor: HUES.card,
+    borderColor: THEME.card,
   },
 });

@@ -10,7 +10,7 @@ import {
   View,
 } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { COLUMN, GAP, HUES, ROUND, TYPE } from '../constants/tokens';
+import { COLUMN, GAP, ROUND, THEME, TYPE } from '../constants/tokens';
 import { ToastHost } from './ToastHost';
 
 /**
@@ -45,7 +45,7 @@ export function Dialog({ title, onClose, closesOutside = true, children }) {
           onAccessibilityEscape={onClose}
           style={[
             styles.card,
-            { marginTop: insets.top + GAP.base, marginBottom: insets.bottom + GAP.base },
+            { marginTop: insets.top + GAP.x4, marginBottom: insets.bottom + GAP.x4 },
           ]}
         >
           <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
@@ -74,8 +74,8 @@ const styles = StyleSheet.create({
   scrim: {
     flex: 1,
     justifyContent: 'center',
-    paddingHorizontal: GAP.snug,
-    backgroundColor: HUES.scrim,
+    paddingHorizontal: GAP.x3,
+    backgroundColor: THEME.scrim,
   },
   card: {
     ...COLUMN,
@@ -83,7 +83,7 @@ const styles = StyleSheet.create({
     zIndex: 1,
     overflow: 'hidden',
     borderRadius: ROUND.dialog,
-    backgroundColor: HUES.card,
+    backgroundColor: THEME.card,
   },
-  content: { padding: GAP.base, gap: GAP.snug },
+  content: { padding: GAP.x4, gap: GAP.x3 },
 });

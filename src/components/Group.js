@@ -1,6 +1,6 @@
 import { Children } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { CARD, HUES } from '../constants/tokens';
+import { CARD, THEME } from '../constants/tokens';
 
 /** A card of rows with a hairline between them. */
 export function Group({ children, ...props }) {
@@ -17,5 +17,5 @@ export function Group({ children, ...props }) {
 
 const styles = StyleSheet.create({
   group: { ...CARD, overflow: 'hidden' },
-  divided: { borderTopWidth: 1, borderColor: HUES.hairline },
+  divided: { borderTopWidth: 1, borderColor: THEME.hairline },
 });

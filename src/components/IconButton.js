@@ -1,13 +1,13 @@
 import { memo } from 'react';
 import { StyleSheet } from 'react-native';
-import { HUES, ROUND } from '../constants/tokens';
+import { ROUND, THEME } from '../constants/tokens';
 import { Icon } from './Icon';
 import { Tappable } from './Tappable';
 
 export const IconButton = memo(function IconButton({
   icon,
   size,
-  ink = HUES.text,
+  ink = THEME.text,
   style,
   ...props
 }) {

@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { ScrollView, StyleSheet, Text, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { COLUMN, GAP, HUES, ROW, TYPE } from '../constants/tokens';
+import { COLUMN, GAP, ROW, THEME, TYPE } from '../constants/tokens';
 import { IconButton } from './IconButton';
 
 export function CloseButton(props) {
@@ -54,18 +54,18 @@ export const PageBody = ({ children }) => (
   </ScrollView>
 );
 
-export const BODY = { ...COLUMN, flexGrow: 1, padding: GAP.base, gap: GAP.snug };
+export const BODY = { ...COLUMN, flexGrow: 1, padding: GAP.x4, gap: GAP.x3 };
 
 const styles = StyleSheet.create({
-  page: { flex: 1, backgroundColor: HUES.page },
-  header: { backgroundColor: HUES.card, borderBottomWidth: 1, borderColor: HUES.hairline },
-  headerRow: { ...COLUMN, ...ROW, minHeight: 56, paddingLeft: GAP.base, paddingRight: GAP.tight },
-  title: { flex: 1, paddingVertical: GAP.tight },
-  footer: { backgroundColor: HUES.card, borderTopWidth: 1, borderColor: HUES.hairline },
+  page: { flex: 1, backgroundColor: THEME.page },
+  header: { backgroundColor: THEME.card, borderBottomWidth: 1, borderColor: THEME.hairline },
+  headerRow: { ...COLUMN, ...ROW, minHeight: 56, paddingLeft: GAP.x4, paddingRight: GAP.x2 },
+  title: { flex: 1, paddingVertical: GAP.x2 },
+  footer: { backgroundColor: THEME.card, borderTopWidth: 1, borderColor: THEME.hairline },
   footerContent: {
     ...COLUMN,
-    gap: GAP.tight,
-    paddingHorizontal: GAP.base,
-    paddingVertical: GAP.snug,
+    gap: GAP.x2,
+    paddingHorizontal: GAP.x4,
+    paddingVertical: GAP.x3,
   },
 });

@@ -1,7 +1,7 @@
 import { useState } from 'react';
 import { StyleSheet, Text, TextInput } from 'react-native';
 import { PALETTE_NAME_MAX } from '../constants/limits';
-import { GAP, HUES, ROUND, TARGET, TYPE } from '../constants/tokens';
+import { GAP, ROUND, TARGET, THEME, TYPE } from '../constants/tokens';
 import { Button, ButtonRow } from './Button';
 import { ProblemText } from './ProblemText';
 
@@ -50,9 +50,9 @@ const styles = StyleSheet.create({
   input: {
     ...TYPE.body,
     minHeight: TARGET,
-    paddingHorizontal: GAP.snug,
+    paddingHorizontal: GAP.x3,
     borderWidth: 1,
-    borderColor: HUES.secondary,
+    borderColor: THEME.secondary,
     borderRadius: ROUND.control,
   },
 });

@@ -1,8 +1,8 @@
 import { useEffect } from 'react';
 import { AccessibilityInfo, Text } from 'react-native';
-import { HUES, TYPE } from '../constants/tokens';
+import { THEME, TYPE } from '../constants/tokens';
 
-const STYLE = { ...TYPE.note, color: HUES.accentText };
+const STYLE = { ...TYPE.note, color: THEME.accentText };
 
 /** An error in its place on the screen, spoken when it appears. */
 export function ProblemText({ children: message, style }) {

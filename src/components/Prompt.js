@@ -1,5 +1,5 @@
 import { StyleSheet, Text, View } from 'react-native';
-import { GAP, HUES, TYPE } from '../constants/tokens';
+import { GAP, THEME, TYPE } from '../constants/tokens';
 import { ButtonRow } from './Button';
 import { Icon } from './Icon';
 
@@ -7,7 +7,7 @@ import { Icon } from './Icon';
 export function Prompt({ icon, title, message, children }) {
   return (
     <View style={styles.prompt}>
-      <Icon name={icon} size={44} color={HUES.accent} />
+      <Icon name={icon} size={44} color={THEME.accent} />
       <Text style={styles.title}>{title}</Text>
       {message && <Text style={styles.message}>{message}</Text>}
       {children && <ButtonRow>{children}</ButtonRow>}
@@ -20,9 +20,9 @@ const styles = StyleSheet.create({
     flexGrow: 1,
     alignItems: 'center',
     justifyContent: 'center',
-    gap: GAP.snug,
-    padding: GAP.wide,
+    gap: GAP.x3,
+    padding: GAP.x6,
   },
   title: { ...TYPE.header, textAlign: 'center' },
-  message: { ...TYPE.body, color: HUES.secondary, textAlign: 'center' },
+  message: { ...TYPE.body, color: THEME.secondary, textAlign: 'center' },
 });

@@ -1,9 +1,9 @@
 import { useRef } from 'react';
 import { Pressable, StyleSheet } from 'react-native';
-import { HUES, TARGET, WASH } from '../constants/tokens';
+import { ALPHA, TARGET, THEME } from '../constants/tokens';
 
 /** The base of every control: a thumb-sized target with a role that shows when it is pressed. */
-export function Tappable({ label, ink = HUES.text, pressedStyle, style, onLongPress, ...props }) {
+export function Tappable({ label, ink = THEME.text, pressedStyle, style, onLongPress, ...props }) {
   const wasHeld = useRef(false);
   // A browser clicks whatever is under a finger as it lifts, such as the dialog that it just opened.
   const holding = onLongPress && {
@@ -23,7 +23,7 @@ export function Tappable({ label, ink = HUES.text, pressedStyle, style, onLongPr
       style={({ pressed }) => [
         styles.target,
         style,
-        pressed && (pressedStyle ?? { backgroundColor: ink + WASH.pressed }),
+        pressed && (pressedStyle ?? { backgroundColor: ink + ALPHA.pressed }),
         props.disabled && styles.disabled,
       ]}
       {...holding}

@@ -3,7 +3,7 @@ import { Platform, StyleSheet, Text, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Toast from 'react-native-toast-message';
 import { create } from 'zustand';
-import { CONTENT_WIDTH, GAP, HUES, ROUND, ROW, TARGET, TYPE } from '../constants/tokens';
+import { CONTENT_WIDTH, GAP, ROUND, ROW, TARGET, THEME, TYPE } from '../constants/tokens';
 import { useNotice } from '../services/notices';
 import { Icon } from './Icon';
 
@@ -16,7 +16,7 @@ function renderNotice({ type, isVisible, text1, text2, props }) {
     <View style={styles.lane} {...LIVE_REGION}>
       {isVisible && (
         <View key={props.serial} testID="toast" style={[styles.toast, isProblem && styles.problem]}>
-          <Icon name={isProblem ? 'alert-circle' : 'checkmark-circle'} color={HUES.card} />
+          <Icon name={isProblem ? 'alert-circle' : 'checkmark-circle'} color={THEME.card} />
           <View style={styles.words}>
             <Text style={styles.title}>{text1}</Text>
             {!!text2 && <Text style={isProblem ? styles.detail : styles.code}>{text2}</Text>}
@@ -40,7 +40,7 @@ function NoticeToast() {
   return (
     <Toast
       config={RENDERERS}
-      topOffset={top + GAP.tight}
+      topOffset={top + GAP.x2}
       swipeable={false}
       animationConfig={AT_ONCE}
     />
@@ -63,25 +63,25 @@ export function ToastHost() {
 }
 
 const styles = StyleSheet.create({
-  lane: { maxWidth: '100%', paddingHorizontal: GAP.base, pointerEvents: 'none' },
+  lane: { maxWidth: '100%', paddingHorizontal: GAP.x4, pointerEvents: 'none' },
   // A dark fill inside a white edge stands out from any color.
   toast: {
     ...ROW,
-    gap: GAP.tight,
+    gap: GAP.x2,
     minHeight: TARGET,
     maxWidth: CONTENT_WIDTH,
-    paddingVertical: GAP.tight,
-    paddingLeft: GAP.snug,
-    paddingRight: GAP.base,
+    paddingVertical: GAP.x2,
+    paddingLeft: GAP.x3,
+    paddingRight: GAP.x4,
     borderRadius: ROUND.card,
     borderWidth: 1,
-    borderColor: HUES.card,
-    backgroundColor: HUES.text,
+    borderColor: THEME.card,
+    backgroundColor: THEME.text,
     pointerEvents: 'none',
   },
-  problem: { backgroundColor: HUES.accentText },
+  problem: { backgroundColor: THEME.accentText },
   words: { flexShrink: 1 },
-  title: { ...TYPE.strong, color: HUES.card },
-  detail: { ...TYPE.note, color: HUES.card },
-  code: { ...TYPE.code, color: HUES.card },
+  title: { ...TYPE.strong, color: THEME.card },
+  detail: { ...TYPE.note, color: THEME.card },
+  code: { ...TYPE.code, color: THEME.card },
 });

@@ -1,4 +1,4 @@
-export const HUES = {
+export const THEME = {
   page: '#F8F9FA',
   card: '#FFFFFF',
   hairline: '#E9ECEF',
@@ -16,9 +16,10 @@ export const HUES = {
 export const INKS = { white: '#FFFFFF', black: '#000000' };
 
 /** Hex alpha suffixes that turn an ink into a rule or a pressed state. */
-export const WASH = { pressed: '1F', rule: '3D' };
+export const ALPHA = { pressed: '1F', rule: '3D' };
 
-export const GAP = { hair: 4, tight: 8, snug: 12, base: 16, wide: 24, vast: 32 };
+/** Spacing, in multiples of 4 pt. */
+export const GAP = { x1: 4, x2: 8, x3: 12, x4: 16, x6: 24, x8: 32 };
 export const ROUND = { control: 8, card: 15, dialog: 20, pill: 999 };
 
 export const TARGET = 44;
@@ -28,19 +29,19 @@ export const CONTENT_WIDTH = 520;
 export const MONO = 'JetBrainsMono-Medium';
 
 export const TYPE = {
-  title: { fontSize: 28, fontWeight: '700', color: HUES.text },
-  header: { fontSize: 18, fontWeight: '600', color: HUES.text },
-  strong: { fontSize: 16, fontWeight: '600', color: HUES.text },
-  label: { fontSize: 14, fontWeight: '600', color: HUES.text },
-  body: { fontSize: 16, color: HUES.text },
-  note: { fontSize: 14, color: HUES.secondary },
-  caption: { fontSize: 12, color: HUES.secondary },
-  code: { fontSize: 14, fontFamily: MONO, color: HUES.text },
-  codeCaption: { fontSize: 12, fontFamily: MONO, color: HUES.secondary },
+  title: { fontSize: 28, fontWeight: '700', color: THEME.text },
+  header: { fontSize: 18, fontWeight: '600', color: THEME.text },
+  strong: { fontSize: 16, fontWeight: '600', color: THEME.text },
+  label: { fontSize: 14, fontWeight: '600', color: THEME.text },
+  body: { fontSize: 16, color: THEME.text },
+  note: { fontSize: 14, color: THEME.secondary },
+  caption: { fontSize: 12, color: THEME.secondary },
+  code: { fontSize: 14, fontFamily: MONO, color: THEME.text },
+  codeCaption: { fontSize: 12, fontFamily: MONO, color: THEME.secondary },
 };
 
 export const CARD = {
-  backgroundColor: HUES.card,
+  backgroundColor: THEME.card,
   borderRadius: ROUND.card,
   boxShadow: '0 2px 4px #0000001A',
 };

@@ -1,6 +1,6 @@
 import { memo, useCallback } from 'react';
 import { StyleSheet, Text, View, useWindowDimensions } from 'react-native';
-import { GAP, MONO, ROUND, ROW, WASH } from '../../constants/tokens';
+import { ALPHA, GAP, MONO, ROUND, ROW } from '../../constants/tokens';
 import { CODES } from '../../utils/color/forms';
 import { IconButton } from '../IconButton';
 import { CopyTarget } from './CopyTarget';
@@ -24,7 +24,7 @@ export const CodeRow = memo(function CodeRow({
   // With large text, the code drops below its label and has the row's whole width.
   const flexBasis = 120 * useWindowDimensions().fontScale;
   return (
-    <View style={[styles.row, { borderColor: ink + WASH.rule }]}>
+    <View style={[styles.row, { borderColor: ink + ALPHA.rule }]}>
       <CopyTarget
         testID={`code-${code}`}
         name={name}
@@ -62,16 +62,16 @@ const styles = StyleSheet.create({
   target: {
     ...ROW,
     flex: 1,
-    gap: GAP.hair,
+    gap: GAP.x1,
     minHeight: 48,
-    marginLeft: -GAP.tight,
-    paddingHorizontal: GAP.tight,
-    paddingVertical: GAP.hair,
+    marginLeft: -GAP.x2,
+    paddingHorizontal: GAP.x2,
+    paddingVertical: GAP.x1,
     borderRadius: ROUND.control,
   },
   roomy: { minHeight: 58 },
-  words: { ...ROW, flex: 1, flexWrap: 'wrap', columnGap: GAP.snug },
+  words: { ...ROW, flex: 1, flexWrap: 'wrap', columnGap: GAP.x3 },
   name: { fontFamily: MONO, fontSize: 12, letterSpacing: 1 },
   code: { fontFamily: MONO, flexGrow: 1, flexShrink: 1 },
-  more: { marginRight: -GAP.snug },
+  more: { marginRight: -GAP.x3 },
 });

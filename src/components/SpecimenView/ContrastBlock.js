@@ -1,11 +1,11 @@
 import { memo } from 'react';
 import { StyleSheet, Text, View } from 'react-native';
-import { GAP, INKS, MONO, ROUND, ROW, WASH } from '../../constants/tokens';
+import { ALPHA, GAP, INKS, MONO, ROUND, ROW } from '../../constants/tokens';
 import { ratioText } from '../../utils/color/contrast';
 import { Icon } from '../Icon';
 
 function ContrastLine({ against, ratio, grade, hex, ink }) {
-  const rule = { borderColor: ink + WASH.rule };
+  const rule = { borderColor: ink + ALPHA.rule };
   return (
     <View style={styles.line}>
       <View style={[styles.sample, rule, { backgroundColor: INKS[against] }]}>
@@ -22,7 +22,7 @@ function ContrastLine({ against, ratio, grade, hex, ink }) {
 
 export const ContrastBlock = memo(function ContrastBlock({ hex, readout, ink, isRoomy }) {
   return (
-    <View style={[styles.block, isRoomy && styles.roomy, { borderColor: ink + WASH.rule }]}>
+    <View style={[styles.block, isRoomy && styles.roomy, { borderColor: ink + ALPHA.rule }]}>
       <ContrastLine
         against="white"
         ratio={readout.vsWhite}
@@ -42,9 +42,9 @@ export const ContrastBlock = memo(function ContrastBlock({ hex, readout, ink, is
 });
 
 const styles = StyleSheet.create({
-  block: { gap: GAP.tight, paddingVertical: GAP.snug, borderTopWidth: 1 },
-  roomy: { gap: GAP.snug, paddingTop: GAP.base, paddingBottom: GAP.wide },
-  line: { ...ROW, gap: GAP.tight },
+  block: { gap: GAP.x2, paddingVertical: GAP.x3, borderTopWidth: 1 },
+  roomy: { gap: GAP.x3, paddingTop: GAP.x4, paddingBottom: GAP.x6 },
+  line: { ...ROW, gap: GAP.x2 },
   sample: {
     width: 30,
     height: 26,
@@ -53,7 +53,7 @@ const styles = StyleSheet.create({
     borderRadius: ROUND.control,
     borderWidth: 1,
   },
-  words: { ...ROW, flex: 1, flexWrap: 'wrap', columnGap: GAP.hair },
+  words: { ...ROW, flex: 1, flexWrap: 'wrap', columnGap: GAP.x1 },
   against: { fontSize: 14, minWidth: 64 },
   ratio: { fontFamily: MONO, fontSize: 15, flexGrow: 1 },
   grade: { fontSize: 14, fontWeight: '700' },

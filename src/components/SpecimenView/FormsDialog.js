@@ -1,5 +1,5 @@
 import { StyleSheet, Text, View } from 'react-native';
-import { GAP, HUES, ROUND, ROW, TYPE } from '../../constants/tokens';
+import { GAP, ROUND, ROW, THEME, TYPE } from '../../constants/tokens';
 import { setRowForm } from '../../stores/settings';
 import { CODES, allCodesText } from '../../utils/color/forms';
 import { Button, ButtonRow } from '../Button';
@@ -19,7 +19,7 @@ function FormRow({ code, form, color, isRowForm, copier }) {
         aria-checked={isRowForm}
         label={`Show ${text} in the row`}
         icon={isRowForm ? 'radio-button-on' : 'radio-button-off'}
-        ink={isRowForm ? HUES.chosenText : HUES.secondary}
+        ink={isRowForm ? THEME.chosenText : THEME.secondary}
         onPress={() => setRowForm(code, form)}
       />
       <CopyTarget
@@ -73,22 +73,22 @@ export function FormsDialog({ code, color, forms, copier, onClose }) {
 }
 
 const styles = StyleSheet.create({
-  forms: { gap: GAP.tight },
+  forms: { gap: GAP.x2 },
   form: {
     ...ROW,
     overflow: 'hidden',
     borderWidth: 1,
-    borderColor: HUES.hairline,
+    borderColor: THEME.hairline,
     borderRadius: ROUND.control,
   },
-  rowForm: { borderColor: HUES.chosenText, backgroundColor: HUES.chosen },
+  rowForm: { borderColor: THEME.chosenText, backgroundColor: THEME.chosen },
   target: {
     ...ROW,
     flex: 1,
-    gap: GAP.tight,
-    padding: GAP.tight,
-    paddingLeft: GAP.hair,
-    paddingRight: GAP.snug,
+    gap: GAP.x2,
+    padding: GAP.x2,
+    paddingLeft: GAP.x1,
+    paddingRight: GAP.x3,
     outlineOffset: -2,
   },
   words: { flex: 1 },

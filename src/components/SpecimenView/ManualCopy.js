@@ -1,5 +1,5 @@
 import { StyleSheet, Text, View } from 'react-native';
-import { GAP, HUES, ROUND, TYPE } from '../../constants/tokens';
+import { GAP, ROUND, THEME, TYPE } from '../../constants/tokens';
 
 /** After a failed copy, the same text where it can be selected by hand. */
 export function ManualCopy({ text }) {
@@ -15,13 +15,13 @@ export function ManualCopy({ text }) {
 
 const styles = StyleSheet.create({
   box: {
-    gap: GAP.hair,
-    marginBottom: GAP.tight,
-    padding: GAP.snug,
+    gap: GAP.x1,
+    marginBottom: GAP.x2,
+    padding: GAP.x3,
     borderWidth: 1,
-    borderColor: HUES.accentText,
+    borderColor: THEME.accentText,
     borderRadius: ROUND.control,
-    backgroundColor: HUES.card,
+    backgroundColor: THEME.card,
   },
   text: { ...TYPE.code, fontSize: 16 },
 });

@@ -7,7 +7,7 @@ import { ProblemText } from '../../components/ProblemText';
 import { Prompt } from '../../components/Prompt';
 import { UnlockPrompt } from '../../components/UnlockPrompt';
 import { ROUTES } from '../../config/routes';
-import { COLUMN, GAP, HUES } from '../../constants/tokens';
+import { COLUMN, GAP, THEME } from '../../constants/tokens';
 import { loadArchive } from '../../stores/archive';
 import { useIsPro } from '../../stores/entitlement';
 import { CardGrid } from './components/CardGrid';
@@ -67,7 +67,7 @@ function OpenArchive({ navigation }) {
     loading: (
       <ActivityIndicator
         aria-label="Opening the archive"
-        color={HUES.accent}
+        color={THEME.accent}
         style={styles.loading}
       />
     ),
@@ -143,6 +143,6 @@ export function ArchiveScreen({ navigation }) {
 }
 
 const styles = StyleSheet.create({
-  top: { ...COLUMN, gap: GAP.tight, paddingHorizontal: GAP.base, paddingVertical: GAP.snug },
+  top: { ...COLUMN, gap: GAP.x2, paddingHorizontal: GAP.x4, paddingVertical: GAP.x3 },
   loading: { flexGrow: 1 },
 });

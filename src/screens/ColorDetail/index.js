@@ -49,5 +49,5 @@ export function ColorDetailScreen({ navigation, route }) {
 
 const styles = StyleSheet.create({
   close: { marginLeft: 'auto' },
-  actions: { paddingBottom: GAP.base },
+  actions: { paddingBottom: GAP.x4 },
 });

@@ -51,9 +51,9 @@ const styles = StyleSheet.create({
     ...ROW,
     flexWrap: 'wrap',
     justifyContent: 'space-between',
-    columnGap: GAP.base,
-    paddingHorizontal: GAP.base,
-    paddingVertical: GAP.snug,
+    columnGap: GAP.x4,
+    paddingHorizontal: GAP.x4,
+    paddingVertical: GAP.x3,
   },
   value: { ...TYPE.code, flexShrink: 1 },
 });

@@ -5,13 +5,13 @@ import { IconButton } from '../../components/IconButton';
 import { Page, PageBody } from '../../components/Page';
 import { Tappable } from '../../components/Tappable';
 import { ROUTES } from '../../config/routes';
-import { GAP, HUES, ROW, TYPE } from '../../constants/tokens';
+import { GAP, ROW, THEME, TYPE } from '../../constants/tokens';
 import { useModeSamples } from '../../hooks/useModeSamples';
 import { setMode, useGenerator } from '../../stores/generator';
 import { MODES, MODE_IDS } from '../../utils/color/modes';
 
 function ModeRow({ mode, navigation }) {
-  const { label, gist } = MODES[mode];
+  const { label, summary } = MODES[mode];
   const isChosen = useGenerator((state) => state.mode === mode);
   const samples = useModeSamples(mode);
 
@@ -26,20 +26,20 @@ function ModeRow({ mode, navigation }) {
         testID={`mode-${mode}`}
         role="radio"
         aria-checked={isChosen}
-        label={`${label}: ${gist}`}
+        label={`${label}: ${summary}`}
         onPress={choose}
         style={styles.choice}
       >
         <View style={styles.words}>
           <Text style={[TYPE.strong, isChosen && styles.chosenText]}>{label}</Text>
-          <Text style={TYPE.caption}>{gist}</Text>
+          <Text style={TYPE.caption}>{summary}</Text>
         </View>
         <ColorDots hexes={samples} />
       </Tappable>
       <IconButton
         testID={`info-${mode}`}
         icon="information-circle-outline"
-        ink={HUES.secondary}
+        ink={THEME.secondary}
         label={`About ${label}`}
         onPress={() => navigation.navigate(ROUTES.modeInfo, { mode })}
       />
@@ -62,16 +62,16 @@ export function ModesScreen({ navigation }) {
 }
 
 const styles = StyleSheet.create({
-  chosen: { backgroundColor: HUES.chosen },
-  chosenText: { color: HUES.chosenText },
+  chosen: { backgroundColor: THEME.chosen },
+  chosenText: { color: THEME.chosenText },
   choice: {
     ...ROW,
     flex: 1,
-    gap: GAP.hair,
+    gap: GAP.x1,
     minHeight: 58,
-    paddingLeft: GAP.base,
-    paddingRight: GAP.hair,
-    paddingVertical: GAP.tight,
+    paddingLeft: GAP.x4,
+    paddingRight: GAP.x1,
+    paddingVertical: GAP.x2,
     outlineOffset: -2,
   },
   words: { flex: 1 },

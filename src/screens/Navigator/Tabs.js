@@ -2,7 +2,7 @@ import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Icon } from '../../components/Icon';
 import { ROUTES } from '../../config/routes';
-import { HUES } from '../../constants/tokens';
+import { THEME } from '../../constants/tokens';
 import { ArchiveScreen } from '../Archive';
 import { GenerateScreen } from '../Generate';
 import { SettingsScreen } from '../Settings';
@@ -24,7 +24,7 @@ const optionsOf = ({ name, icon }) => ({
     <Icon
       name={focused ? icon : `${icon}-outline`}
       size={24}
-      color={focused ? HUES.accent : HUES.secondary}
+      color={focused ? THEME.accent : THEME.secondary}
     />
   ),
 });
@@ -35,8 +35,8 @@ export function Tabs() {
     <Tab.Navigator
       screenOptions={{
         headerShown: false,
-        tabBarActiveTintColor: HUES.accentText,
-        tabBarInactiveTintColor: HUES.secondary,
+        tabBarActiveTintColor: THEME.accentText,
+        tabBarInactiveTintColor: THEME.secondary,
         tabBarAllowFontScaling: false,
         tabBarLabelStyle: { fontSize: 12 },
         tabBarStyle: { height: BAR_HEIGHT + bottom },

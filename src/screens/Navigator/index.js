@@ -7,7 +7,7 @@ import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { ToastHost } from '../../components/ToastHost';
 import { ROUTES } from '../../config/routes';
-import { HUES } from '../../constants/tokens';
+import { THEME } from '../../constants/tokens';
 import { useIsPro } from '../../stores/entitlement';
 import { ColorDetailScreen } from '../ColorDetail';
 import { ExportScreen } from '../Export';
@@ -20,9 +20,9 @@ import { useColorLinks } from './useColorLinks';
 
 const Stack = createNativeStackNavigator();
 
-const THEME = {
+const NAVIGATION_THEME = {
   ...DefaultTheme,
-  colors: { ...DefaultTheme.colors, background: HUES.page, border: HUES.hairline },
+  colors: { ...DefaultTheme.colors, background: THEME.page, border: THEME.hairline },
 };
 
 const DOCUMENT_TITLE = { formatter: () => 'Random Color Generator' };
@@ -40,7 +40,7 @@ export function Navigator() {
   const navigation = useNavigationContainerRef();
   useColorLinks(navigation);
   return (
-    <NavigationContainer ref={navigation} theme={THEME} documentTitle={DOCUMENT_TITLE}>
+    <NavigationContainer ref={navigation} theme={NAVIGATION_THEME} documentTitle={DOCUMENT_TITLE}>
       <Stack.Navigator screenOptions={{ headerShown: false }}>
         <Stack.Screen name={ROUTES.tabs} component={Tabs} />
         <Stack.Group screenOptions={{ presentation: 'modal' }} screenLayout={modalLayout}>

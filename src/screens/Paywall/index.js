@@ -3,7 +3,7 @@ import { Button, ButtonRow } from '../../components/Button';
 import { Page, PageBody } from '../../components/Page';
 import { ProblemText } from '../../components/ProblemText';
 import { Prompt } from '../../components/Prompt';
-import { GAP, HUES, ROUND, TYPE } from '../../constants/tokens';
+import { GAP, ROUND, THEME, TYPE } from '../../constants/tokens';
 import { testStore } from '../../stores/entitlement';
 import { PlanChoice } from './components/PlanChoice';
 import { SmallPrint } from './components/SmallPrint';
@@ -67,7 +67,7 @@ export function PaywallScreen({ navigation }) {
         {!offer.problem && !offer.products && (
           <ActivityIndicator
             aria-label="Loading plans"
-            color={HUES.accent}
+            color={THEME.accent}
             style={styles.loading}
           />
         )}
@@ -100,13 +100,13 @@ export function PaywallScreen({ navigation }) {
 const styles = StyleSheet.create({
   testStore: {
     ...TYPE.note,
-    color: HUES.text,
-    padding: GAP.tight,
+    color: THEME.text,
+    padding: GAP.x2,
     borderRadius: ROUND.control,
-    backgroundColor: HUES.hairline,
+    backgroundColor: THEME.hairline,
     textAlign: 'center',
   },
-  calm: { color: HUES.text },
-  loading: { padding: GAP.vast },
-  plans: { gap: GAP.tight },
+  calm: { color: THEME.text },
+  loading: { padding: GAP.x8 },
+  plans: { gap: GAP.x2 },
 });

@@ -3,7 +3,7 @@ import { Chips } from '../../components/Chips';
 import { Group } from '../../components/Group';
 import { Page, PageBody } from '../../components/Page';
 import { PRIVACY_STATEMENT } from '../../constants/statements';
-import { HUES } from '../../constants/tokens';
+import { THEME } from '../../constants/tokens';
 import { testStore } from '../../stores/entitlement';
 import { setDefaultMode, setHaptics, useSettings } from '../../stores/settings';
 import { MODES } from '../../utils/color/modes';
@@ -11,7 +11,7 @@ import { ProGroup } from './components/ProGroup';
 import { SettingRow } from './components/SettingRow';
 import { TestStoreGroup } from './components/TestStoreGroup';
 
-const TRACK = { true: HUES.accent, false: HUES.outline };
+const TRACK = { true: THEME.accent, false: THEME.outline };
 
 export function SettingsScreen() {
   const { defaultMode, haptics } = useSettings();
@@ -22,8 +22,8 @@ export function SettingsScreen() {
       value={haptics}
       onValueChange={setHaptics}
       trackColor={TRACK}
-      thumbColor={HUES.card}
-      activeThumbColor={HUES.card}
+      thumbColor={THEME.card}
+      activeThumbColor={THEME.card}
       hitSlop={12}
     />
   );

@@ -10,20 +10,26 @@ const WHOLE_WHEEL = [0, 360];
  * on past red. `hueStep` replaces the hue range; a mode without HSL ranges samples the RGB cube.
  */
 export const MODES = {
-  pastel: { label: 'Pastel', gist: 'Soft and light', h: WHOLE_WHEEL, s: [25, 60], l: [78, 90] },
-  vivid: { label: 'Vivid', gist: 'Bright and strong', h: WHOLE_WHEEL, s: [75, 100], l: [45, 60] },
-  muted: { label: 'Muted', gist: 'Quiet and greyed', h: WHOLE_WHEEL, s: [10, 35], l: [35, 65] },
-  deep: { label: 'Deep', gist: 'Dark and rich', h: WHOLE_WHEEL, s: [30, 80], l: [6, 20] },
-  warm: { label: 'Warm', gist: 'Reds to yellows', h: [330, 420], s: [45, 90], l: [35, 70] },
-  cool: { label: 'Cool', gist: 'Teals to violets', h: [160, 280], s: [35, 85], l: [30, 70] },
+  pastel: { label: 'Pastel', summary: 'Soft and light', h: WHOLE_WHEEL, s: [25, 60], l: [78, 90] },
+  vivid: {
+    label: 'Vivid',
+    summary: 'Bright and strong',
+    h: WHOLE_WHEEL,
+    s: [75, 100],
+    l: [45, 60],
+  },
+  muted: { label: 'Muted', summary: 'Quiet and greyed', h: WHOLE_WHEEL, s: [10, 35], l: [35, 65] },
+  deep: { label: 'Deep', summary: 'Dark and rich', h: WHOLE_WHEEL, s: [30, 80], l: [6, 20] },
+  warm: { label: 'Warm', summary: 'Reds to yellows', h: [330, 420], s: [45, 90], l: [35, 70] },
+  cool: { label: 'Cool', summary: 'Teals to violets', h: [160, 280], s: [35, 85], l: [30, 70] },
   spread: {
     label: 'Spread',
-    gist: 'Far from the last',
+    summary: 'Far from the last',
     hueStep: SPREAD_STEP,
     s: [55, 85],
     l: [45, 65],
   },
-  any: { label: 'Any', gist: 'Every possible color' },
+  any: { label: 'Any', summary: 'Every possible color' },
 };
 
 export const MODE_IDS = Object.keys(MODES);

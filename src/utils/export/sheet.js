@@ -1,4 +1,4 @@
-import { HUES } from '../../constants/tokens';
+import { THEME } from '../../constants/tokens';
 import { CODES, CODE_IDS, codeText } from '../color/forms';
 
 export const SHEET = { width: 1240, height: 1754, columns: 4, capacity: 24 };
@@ -28,21 +28,21 @@ export function drawSheet(Skia, typeface, colors, index) {
       inked(hex),
     );
 
-  canvas.clear(Skia.Color(HUES.card));
+  canvas.clear(Skia.Color(THEME.card));
   const heading = `Random Color Generator · sheet ${index + 1} of ${sheetCount(colors.length)}`;
-  canvas.drawText(heading, MARGIN, 96, inked(HUES.secondary), large);
+  canvas.drawText(heading, MARGIN, 96, inked(THEME.secondary), large);
 
   colors.slice(index * SHEET.capacity, (index + 1) * SHEET.capacity).forEach((color, place) => {
     const x = MARGIN + (place % SHEET.columns) * (SWATCH_WIDTH + GUTTER);
     const y = GRID_TOP + Math.floor(place / SHEET.columns) * ROW_PITCH;
     // The outline keeps a white swatch visible on paper.
-    box(HUES.outline, x, y, 0);
+    box(THEME.outline, x, y, 0);
     box(color.hex, x, y, 1);
     const nameBaseline = y + SWATCH_HEIGHT + 29;
-    canvas.drawText(color.name, x, nameBaseline, inked(HUES.text), large);
+    canvas.drawText(color.name, x, nameBaseline, inked(THEME.text), large);
     CODE_IDS.forEach((code, line) => {
       const label = `${CODES[code].label} ${codeText(color, code)}`;
-      canvas.drawText(label, x, nameBaseline + 26 + line * 23, inked(HUES.text), small);
+      canvas.drawText(label, x, nameBaseline + 26 + line * 23, inked(THEME.text), small);
     });
   });
 

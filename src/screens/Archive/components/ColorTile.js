@@ -2,7 +2,7 @@ import { memo } from 'react';
 import { StyleSheet, Text, View } from 'react-native';
 import { Icon } from '../../../components/Icon';
 import { DIMMED, Tappable } from '../../../components/Tappable';
-import { CARD, GAP, HUES, INKS, TYPE } from '../../../constants/tokens';
+import { CARD, GAP, INKS, THEME, TYPE } from '../../../constants/tokens';
 import { contrastOf } from '../../../utils/color/contrast';
 import { colorOfHex } from '../../../utils/color/specimen';
 
@@ -49,13 +49,13 @@ export const ColorTile = memo(function ColorTile({
 
 const styles = StyleSheet.create({
   tile: { ...CARD, flexGrow: 1, overflow: 'hidden' },
-  selected: { backgroundColor: HUES.chosen, boxShadow: `0 0 0 2px ${HUES.chosenText}` },
+  selected: { backgroundColor: THEME.chosen, boxShadow: `0 0 0 2px ${THEME.chosenText}` },
   swatch: {
     height: 96,
     alignItems: 'flex-end',
-    padding: GAP.tight,
+    padding: GAP.x2,
     borderBottomWidth: 1,
-    borderColor: HUES.hairline,
+    borderColor: THEME.hairline,
   },
-  words: { paddingHorizontal: GAP.snug, paddingVertical: GAP.tight },
+  words: { paddingHorizontal: GAP.x3, paddingVertical: GAP.x2 },
 });

@@ -21,6 +21,6 @@ export const PaletteCard = memo(function PaletteCard({ palette, onOpen }) {
 });
 
 const styles = StyleSheet.create({
-  card: { ...CARD, flexGrow: 1, alignItems: 'center', gap: GAP.hair, padding: GAP.base },
-  name: { ...TYPE.strong, alignSelf: 'stretch', marginTop: GAP.hair, textAlign: 'center' },
+  card: { ...CARD, flexGrow: 1, alignItems: 'center', gap: GAP.x1, padding: GAP.x4 },
+  name: { ...TYPE.strong, alignSelf: 'stretch', marginTop: GAP.x1, textAlign: 'center' },
 });

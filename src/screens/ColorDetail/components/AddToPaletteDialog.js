@@ -5,7 +5,7 @@ import { ColorDots } from '../../../components/ColorDots';
 import { Dialog } from '../../../components/Dialog';
 import { PaletteNameForm } from '../../../components/PaletteNameForm';
 import { Tappable } from '../../../components/Tappable';
-import { GAP, HUES, ROUND, ROW, TYPE } from '../../../constants/tokens';
+import { GAP, ROUND, ROW, THEME, TYPE } from '../../../constants/tokens';
 import { showConfirmation, showProblem } from '../../../services/notices';
 import { useArchive } from '../../../stores/archive';
 import { addToPalette, createPalette } from '../../../stores/palettes';
@@ -73,11 +73,11 @@ export function AddToPaletteDialog({ hex, onClose }) {
 const styles = StyleSheet.create({
   choice: {
     ...ROW,
-    gap: GAP.tight,
-    paddingHorizontal: GAP.snug,
-    paddingVertical: GAP.tight,
+    gap: GAP.x2,
+    paddingHorizontal: GAP.x3,
+    paddingVertical: GAP.x2,
     borderWidth: 1,
-    borderColor: HUES.hairline,
+    borderColor: THEME.hairline,
     borderRadius: ROUND.control,
   },
   words: { flex: 1 },

@@ -2,7 +2,7 @@ import { ActivityIndicator, Image, StyleSheet, Text, View } from 'react-native';
 import { Button } from '../../../components/Button';
 import { IconButton } from '../../../components/IconButton';
 import { Prompt } from '../../../components/Prompt';
-import { CARD, HUES, ROW, TYPE } from '../../../constants/tokens';
+import { CARD, ROW, THEME, TYPE } from '../../../constants/tokens';
 import { pngUri } from '../../../utils/export/printPage';
 import { SHEET } from '../../../utils/export/sheet';
 
@@ -46,7 +46,7 @@ export function SheetPreview({ index, count, png, hasFailed, turnTo }) {
             style={StyleSheet.absoluteFill}
           />
         ) : (
-          <ActivityIndicator aria-label="Drawing the sheet" color={HUES.accent} />
+          <ActivityIndicator aria-label="Drawing the sheet" color={THEME.accent} />
         )}
       </View>
     </>

@@ -29,6 +29,6 @@ export function TextPreview({ text }) {
 
 const styles = StyleSheet.create({
   card: { ...CARD, flexGrow: 0, flexShrink: 0 },
-  content: { padding: GAP.base },
+  content: { padding: GAP.x4 },
   text: { ...TYPE.code, fontSize: 13 },
 });

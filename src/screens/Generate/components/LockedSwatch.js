@@ -54,7 +54,7 @@ export function LockedSwatch({ hex }) {
 const styles = StyleSheet.create({
   screen: { flex: 1 },
   swatch: { flex: 1, justifyContent: 'flex-end' },
-  bars: { ...COLUMN, gap: GAP.vast, padding: GAP.wide, opacity: 0.7 },
-  content: { ...COLUMN, flexGrow: 1, justifyContent: 'center', padding: GAP.wide },
+  bars: { ...COLUMN, gap: GAP.x8, padding: GAP.x6, opacity: 0.7 },
+  content: { ...COLUMN, flexGrow: 1, justifyContent: 'center', padding: GAP.x6 },
   card: { ...CARD, borderRadius: ROUND.dialog },
 });

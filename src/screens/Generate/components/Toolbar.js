@@ -68,9 +68,9 @@ export function Toolbar({ hex, ink, onStar }) {
 const styles = StyleSheet.create({
   chip: {
     ...ROW,
-    gap: GAP.hair,
-    paddingLeft: GAP.base,
-    paddingRight: GAP.snug,
+    gap: GAP.x1,
+    paddingLeft: GAP.x4,
+    paddingRight: GAP.x3,
     borderWidth: 1,
     borderRadius: ROUND.pill,
   },

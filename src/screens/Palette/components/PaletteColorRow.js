@@ -1,7 +1,7 @@
 import { memo } from 'react';
 import { StyleSheet, Text, View, useWindowDimensions } from 'react-native';
 import { IconButton } from '../../../components/IconButton';
-import { CARD, GAP, HUES, ROW, TYPE } from '../../../constants/tokens';
+import { CARD, GAP, ROW, THEME, TYPE } from '../../../constants/tokens';
 import { moveInPalette, removeFromPalette } from '../../../stores/palettes';
 import { colorOfHex } from '../../../utils/color/specimen';
 
@@ -36,7 +36,7 @@ export const PaletteColorRow = memo(function PaletteColorRow({ paletteId, hex, i
           <IconButton
             testID="remove-color"
             icon="remove-circle-outline"
-            ink={HUES.accent}
+            ink={THEME.accent}
             label={`Take ${name} out of the palette`}
             onPress={() => removeFromPalette(paletteId, hex)}
           />
@@ -47,8 +47,8 @@ export const PaletteColorRow = memo(function PaletteColorRow({ paletteId, hex, i
 });
 
 const styles = StyleSheet.create({
-  row: { ...CARD, flexDirection: 'row', marginBottom: GAP.tight, overflow: 'hidden' },
-  swatch: { width: 48, borderRightWidth: 1, borderColor: HUES.hairline },
-  content: { ...ROW, flex: 1, flexWrap: 'wrap', paddingLeft: GAP.snug, paddingVertical: GAP.tight },
+  row: { ...CARD, flexDirection: 'row', marginBottom: GAP.x2, overflow: 'hidden' },
+  swatch: { width: 48, borderRightWidth: 1, borderColor: THEME.hairline },
+  content: { ...ROW, flex: 1, flexWrap: 'wrap', paddingLeft: GAP.x3, paddingVertical: GAP.x2 },
   words: { flexGrow: 1, flexShrink: 1 },
 });

@@ -2,7 +2,7 @@ import { StyleSheet, Text, View } from 'react-native';
 import { Icon } from '../../../components/Icon';
 import { Tappable } from '../../../components/Tappable';
 import { planOf } from '../../../config/products';
-import { GAP, HUES, ROUND, ROW, TYPE } from '../../../constants/tokens';
+import { GAP, ROUND, ROW, THEME, TYPE } from '../../../constants/tokens';
 
 export function PlanChoice({ product, isChosen, isOwned, ...props }) {
   const { label, period } = planOf(product.productId);
@@ -20,7 +20,7 @@ export function PlanChoice({ product, isChosen, isOwned, ...props }) {
     >
       <Icon
         name={isChosen ? 'radio-button-on' : 'radio-button-off'}
-        color={isChosen ? HUES.chosenText : HUES.secondary}
+        color={isChosen ? THEME.chosenText : THEME.secondary}
       />
       <View style={styles.words}>
         <View style={styles.headline}>
@@ -36,15 +36,15 @@ export function PlanChoice({ product, isChosen, isOwned, ...props }) {
 const styles = StyleSheet.create({
   plan: {
     ...ROW,
-    gap: GAP.snug,
-    padding: GAP.snug,
+    gap: GAP.x3,
+    padding: GAP.x3,
     borderWidth: 1,
-    borderColor: HUES.outline,
+    borderColor: THEME.outline,
     borderRadius: ROUND.card,
-    backgroundColor: HUES.card,
+    backgroundColor: THEME.card,
   },
-  chosen: { borderColor: HUES.chosenText, backgroundColor: HUES.chosen },
+  chosen: { borderColor: THEME.chosenText, backgroundColor: THEME.chosen },
   words: { flex: 1 },
-  headline: { ...ROW, flexWrap: 'wrap', justifyContent: 'space-between', columnGap: GAP.tight },
+  headline: { ...ROW, flexWrap: 'wrap', justifyContent: 'space-between', columnGap: GAP.x2 },
   price: { ...TYPE.strong, flexShrink: 1 },
 });

@@ -3,7 +3,7 @@ import { Button, ButtonRow } from '../../../components/Button';
 import { LEGAL_PAGES } from '../../../config/links';
 import { PRIVACY_STATEMENT } from '../../../constants/statements';
 import { TYPE } from '../../../constants/tokens';
-import { openPage } from '../../../services/pages';
+import { openExternalLink } from '../../../services/externalLinks';
 
 const SECTIONS = {
   Terms:
@@ -22,7 +22,13 @@ export function SmallPrint() {
       ))}
       <ButtonRow>
         {LEGAL_PAGES.filter(({ url }) => url).map(({ label, url }) => (
-          <Button key={label} role="link" kind="bare" title={label} onPress={() => openPage(url)} />
+          <Button
+            key={label}
+            role="link"
+            kind="bare"
+            title={label}
+            onPress={() => openExternalLink(url)}
+          />
         ))}
       </ButtonRow>
     </>

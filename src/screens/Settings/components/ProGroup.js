@@ -4,7 +4,7 @@ import { planOf } from '../../../config/products';
 import { ROUTES } from '../../../config/routes';
 import { NOTHING_TO_RESTORE } from '../../../constants/statements';
 import { showConfirmation, showProblem } from '../../../services/notices';
-import { openSubscriptionPage } from '../../../services/pages';
+import { openSubscriptionPage } from '../../../services/externalLinks';
 import { restorePro, useEntitlement } from '../../../stores/entitlement';
 import { SettingRow } from './SettingRow';
 

@@ -1,18 +1,18 @@
 import { StyleSheet, Text, View } from 'react-native';
 import { Icon } from '../../../components/Icon';
 import { Tappable } from '../../../components/Tappable';
-import { GAP, HUES, ROW, TYPE } from '../../../constants/tokens';
+import { GAP, ROW, THEME, TYPE } from '../../../constants/tokens';
 
 /** A row with an icon on the left. With `onPress` it is a button; `children` go beneath it. */
 export function SettingRow({ icon, title, detail, control, children, ...props }) {
   const content = (
     <>
-      <Icon name={icon} color={HUES.accent} />
+      <Icon name={icon} color={THEME.accent} />
       <View style={styles.words}>
         <Text style={TYPE.body}>{title}</Text>
         {detail && <Text style={TYPE.note}>{detail}</Text>}
       </View>
-      {props.onPress ? <Icon name="chevron-forward" size={18} color={HUES.secondary} /> : control}
+      {props.onPress ? <Icon name="chevron-forward" size={18} color={THEME.secondary} /> : control}
     </>
   );
   return (
@@ -34,12 +34,12 @@ export function SettingRow({ icon, title, detail, control, children, ...props })
 const styles = StyleSheet.create({
   row: {
     ...ROW,
-    gap: GAP.snug,
+    gap: GAP.x3,
     minHeight: 52,
-    paddingHorizontal: GAP.base,
-    paddingVertical: GAP.snug,
+    paddingHorizontal: GAP.x4,
+    paddingVertical: GAP.x3,
     outlineOffset: -2,
   },
   words: { flex: 1 },
-  beneath: { paddingHorizontal: GAP.base, paddingBottom: GAP.base },
+  beneath: { paddingHorizontal: GAP.x4, paddingBottom: GAP.x4 },
 });

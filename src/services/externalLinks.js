@@ -6,7 +6,7 @@ import { APP_STORE_SUBSCRIPTIONS, PLAY_SUBSCRIPTIONS } from '../config/links';
 import { planOf } from '../config/products';
 import { showProblem } from './notices';
 
-export const openPage = (url) =>
+export const openExternalLink = (url) =>
   openURL(url).catch(() => showProblem("Couldn't open the page", url));
 
 /** The store's page for the given subscription, or else for all of the user's subscriptions. */
@@ -14,9 +14,9 @@ export function openSubscriptionPage(productId) {
   if (Platform.OS === 'web') {
     return showProblem('No store page here', 'Subscriptions are managed in the phone’s app store.');
   }
-  if (Platform.OS === 'ios') return openPage(APP_STORE_SUBSCRIPTIONS);
+  if (Platform.OS === 'ios') return openExternalLink(APP_STORE_SUBSCRIPTIONS);
   const query = planOf(productId)?.period
     ? `?sku=${productId}&package=${Constants.expoConfig.android.package}`
     : '';
-  return openPage(PLAY_SUBSCRIPTIONS + query);
+  return openExternalLink(PLAY_SUBSCRIPTIONS + query);
 }
