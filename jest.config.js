@@ -7,7 +7,7 @@ const project = (platform, folders) => ({
   setupFilesAfterEnv: ['<rootDir>/test/setup.js'],
   // Jest must also transform the dependencies that ship only ES modules.
   transformIgnorePatterns: transformIgnorePatterns.map((pattern) =>
-    pattern.replace('(?!(', '(?!(nanoid|culori|@shopify/react-native-skia|'),
+    pattern.replace('(?!(', '(?!(nanoid|p-timeout|culori|@shopify/react-native-skia|'),
   ),
 });
 
