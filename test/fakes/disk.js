@@ -54,3 +54,5 @@ export function createDisk() {
   };
   return disk;
 }
+
+jest.mock('@react-native-async-storage/async-storage', () => globalThis.device.disk.connect());

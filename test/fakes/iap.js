@@ -127,3 +127,5 @@ export function createIap(os) {
   };
   return store;
 }
+
+jest.mock('expo-iap', () => globalThis.device.iap.module);
