@@ -1,11 +1,11 @@
 // Draws the app icon and the splash mark: a die whose five pips are colors.
 import { writeFileSync } from 'node:fs';
 import startCanvasKit from 'canvaskit-wasm/bin/full/canvaskit';
-import { HUES } from '../src/constants/tokens';
+import { THEME } from '../src/constants/tokens';
 
 const SIZE = 1024;
 const PIPS = [
-  [-1, -1, HUES.accent],
+  [-1, -1, THEME.accent],
   [1, -1, '#F5B301'],
   [0, 0, '#3A7BD5'],
   [-1, 1, '#1FB57A'],
@@ -31,7 +31,7 @@ function drawDie(kit, side, backdrop) {
 }
 
 startCanvasKit().then((kit) => {
-  writeFileSync('assets/icon.png', drawDie(kit, 640, HUES.text));
+  writeFileSync('assets/icon.png', drawDie(kit, 640, THEME.text));
   // Android crops an adaptive icon to its middle, so this die is smaller.
   writeFileSync('assets/mark.png', drawDie(kit, 460));
 });

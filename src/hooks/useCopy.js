@@ -2,7 +2,6 @@ import { useEffect, useMemo, useState } from 'react';
 import { CONFIRMATION_MS } from '../constants/timings';
 import { requestCopy } from '../services/copyQueue';
 import { showConfirmation, showProblem } from '../services/notices';
-import { proOnly } from '../stores/entitlement';
 import { vibrateIfAllowed } from '../stores/settings';
 
 /**
@@ -21,14 +20,13 @@ export function useCopy(subject) {
 
   const copy = useMemo(
     () =>
-      proOnly((label, text, summary = text) =>
+      (label, text, summary = text) =>
         requestCopy(text, (isCopied) => {
           setResult({ isCopied, text, subject });
           if (!isCopied) return showProblem("Couldn't copy");
           showConfirmation(`Copied ${label}`, summary);
           return vibrateIfAllowed('success');
         }),
-      ),
     [subject],
   );
 

@@ -45,7 +45,7 @@ export async function readArchive() {
   for (const { id } of newPalettes) knownPalettes.add(id);
   return {
     colors: newPages.flatMap(({ data }) => data),
-    palettes: newPalettes.map(({ data }) => data),
+    palettes: newPalettes.map(({ data: { colorIds, ...rest } }) => ({ ...rest, hexes: colorIds })),
     isWhole,
   };
 }
@@ -82,9 +82,9 @@ export function discardColors(hexes) {
   }
 }
 
-export function storePalette(palette) {
+export function storePalette({ hexes, ...palette }) {
   knownPalettes.add(palette.id);
-  writeRecord(paletteRecord(palette.id), palette);
+  writeRecord(paletteRecord(palette.id), { ...palette, colorIds: hexes });
 }
 
 export const discardPalette = (id) => writeRecord(paletteRecord(id), null);

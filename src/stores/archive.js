@@ -1,6 +1,12 @@
 import { create } from 'zustand';
 import { rebuiltColor } from '../services/archiveRecords';
-import { discardColors, readArchive, storeColor, storePalette } from '../services/archiveStorage';
+import {
+  discardColors,
+  discardPalette,
+  readArchive,
+  storeColor,
+  storePalette,
+} from '../services/archiveStorage';
 import { showProblem } from '../services/notices';
 
 export const useArchive = create(() => ({
@@ -11,7 +17,7 @@ export const useArchive = create(() => ({
    * same in any archive, and the object around it is replaced to announce the change.
    */
   colors: { byHex: new Map() },
-  /** Newest first. A palette's `colorIds` are hexes. */
+  /** Newest first. */
   palettes: [],
 }));
 
@@ -27,7 +33,7 @@ function absorb({ colors: read, palettes: readPalettes, isWhole }) {
   const sorted = [...read, ...state.colors.byHex.values()].sort(ascending('savedAt'));
   const listed = new Set(sorted.map(({ hex }) => hex));
   // A palette never points at nothing: a color that only a palette still has is saved again.
-  const rebuilt = [...new Set(readPalettes.flatMap(({ colorIds }) => colorIds))]
+  const rebuilt = [...new Set(readPalettes.flatMap(({ hexes }) => hexes))]
     .filter((hex) => !listed.has(hex))
     .map(rebuiltColor);
   rebuilt.forEach(storeColor);
@@ -73,7 +79,17 @@ export function palettesHolding(hexes) {
   const wanted = new Set(hexes);
   return useArchive
     .getState()
-    .palettes.filter(({ colorIds }) => colorIds.some((hex) => wanted.has(hex)));
+    .palettes.filter((palette) => palette.hexes.some((hex) => wanted.has(hex)));
+}
+
+export function addPalette(palette) {
+  storePalette(palette);
+  useArchive.setState(({ palettes }) => ({ palettes: [palette, ...palettes] }));
+}
+
+export function deletePalette(id) {
+  discardPalette(id);
+  useArchive.setState(({ palettes }) => ({ palettes: palettes.filter((each) => each.id !== id) }));
 }
 
 /** Applies `edit(palette)`, which returns the fields to change. */
@@ -92,7 +108,7 @@ export function deleteColors(hexes) {
   const { byHex } = useArchive.getState().colors;
   hexes.forEach((hex) => byHex.delete(hex));
   for (const { id } of palettesHolding(hexes)) {
-    editPalette(id, ({ colorIds }) => ({ colorIds: colorIds.filter((hex) => byHex.has(hex)) }));
+    editPalette(id, (palette) => ({ hexes: palette.hexes.filter((hex) => byHex.has(hex)) }));
   }
   discardColors(hexes);
   useArchive.setState({ colors: { byHex } });

@@ -88,7 +88,7 @@ test('a page cut short keeps its legible colors, stays untouched, and is reporte
 test('a palette stays whole when the page of its colors is destroyed', async () => {
   device.disk.fill({ ...withPalette('Brand', [B, A]), [PAGE]: '\0\0\0' });
   const run = await openRun();
-  expect([run.palettes()[0].colorIds, run.hexes().sort()]).toEqual([
+  expect([run.palettes()[0].hexes, run.hexes().sort()]).toEqual([
     [B, A],
     [B, A],
   ]);
@@ -97,7 +97,7 @@ test('a palette stays whole when the page of its colors is destroyed', async () 
 test('a damaged palette comes back with its colors', async () => {
   const [[key, text]] = Object.entries(withPalette('Brand', [B, A]));
   device.disk.fill({ ...withSaved([A, B]), [key]: text.slice(0, -20) });
-  expect((await openRun()).palettes()).toMatchObject([{ name: 'Recovered p0', colorIds: [B, A] }]);
+  expect((await openRun()).palettes()).toMatchObject([{ name: 'Recovered p0', hexes: [B, A] }]);
 });
 
 test('a value from a later format version is never overwritten', async () => {

@@ -15,7 +15,7 @@ const POOL = distinctHexes(24, 9);
 const pick = (items, n) => items[n % items.length];
 const someKeys = (n) => (key) =>
   n % 3 === 0 || (key.length + key.charCodeAt(key.length - 1) + n) % 2 === 0;
-const contentOf = ({ name, colorIds }) => JSON.stringify([name, colorIds]);
+const contentOf = ({ name, hexes }) => JSON.stringify([name, hexes]);
 
 function heal() {
   Object.assign(device.disk, {
@@ -36,7 +36,7 @@ class Model {
     device.disk.writesUntilStop = Infinity;
     this.run = await openRun();
     const hexes = this.run.hexes();
-    const inPalettes = this.run.palettes().flatMap(({ colorIds }) => colorIds);
+    const inPalettes = this.run.palettes().flatMap((palette) => palette.hexes);
     expect(hexes).toEqual(expect.arrayContaining(inPalettes));
     this.damaged.forEach((text, key) => expect(device.disk.values.get(key)).toBe(text));
     if (this.run.state().status !== 'whole') return;
@@ -80,7 +80,7 @@ class Model {
 
   withPalette(n, act) {
     const palette = pick(this.run.palettes(), n);
-    if (palette) act(palette.id, pick(palette.colorIds, n));
+    if (palette) act(palette.id, pick(palette.hexes, n));
   }
 }
 

@@ -22,12 +22,6 @@ export const useEntitlement = create(() => ({ ...NEVER_CHECKED, busyWith: null }
 
 export const useIsPro = () => useEntitlement((state) => state.isPro);
 
-/** Wraps an action so that it does nothing without Pro. */
-export const proOnly =
-  (action) =>
-  (...args) =>
-    useEntitlement.getState().isPro ? action(...args) : undefined;
-
 export const loadEntitlement = () =>
   keepStored(useEntitlement, RECORD, ({ busyWith, ...record }) => record);
 

@@ -4,7 +4,6 @@ import { firstSpreadHue, sample } from '../utils/color/modes';
 import { hexOf } from '../utils/color/space';
 import { createSpecimen, isSpecimen } from '../utils/color/specimen';
 import { withNewest } from '../utils/history';
-import { proOnly } from './entitlement';
 import { keepStored } from './keepStored';
 
 const RECORD = {
@@ -29,7 +28,7 @@ export const loadGenerator = () => keepStored(useGenerator, RECORD, ({ mode, ...
 
 export const setMode = (mode) => useGenerator.setState({ mode });
 
-function draw() {
+export function generate() {
   useGenerator.setState((state) => {
     const { rgb, spreadHue } = sample(state.mode, state.spreadHue);
     return { ...withNewest(state, createSpecimen(hexOf(rgb), state.mode)), spreadHue };
@@ -39,17 +38,13 @@ function draw() {
 /** Starts in a mode, on the last color or else a first one. */
 export function openGenerator(mode) {
   setMode(mode);
-  if (!useGenerator.getState().history.length) draw();
+  if (!useGenerator.getState().history.length) generate();
 }
 
-export const generate = proOnly(draw);
+export const stepBack = () =>
+  useGenerator.setState(({ currentIndex }) => ({ currentIndex: Math.max(0, currentIndex - 1) }));
 
-export const stepBack = proOnly(() =>
-  useGenerator.setState(({ currentIndex }) => ({ currentIndex: Math.max(0, currentIndex - 1) })),
-);
-
-export const showColor = proOnly((hex) =>
+export const showColor = (hex) =>
   useGenerator.setState((state) =>
     currentSpecimen(state).hex === hex ? state : withNewest(state, createSpecimen(hex, state.mode)),
-  ),
-);
+  );

@@ -1,8 +1,7 @@
 // Palette actions. One that can be refused returns the reason, or else null.
 import { nanoid } from 'nanoid/non-secure';
-import { discardPalette, storePalette } from '../services/archiveStorage';
 import { moved, nameProblem, sizeProblem, uniqueName } from '../utils/palette';
-import { editPalette, useArchive } from './archive';
+import { addPalette, editPalette, useArchive } from './archive';
 
 const allPalettes = () => useArchive.getState().palettes;
 const othersThan = (id) => allPalettes().filter((palette) => palette.id !== id);
@@ -21,12 +20,11 @@ export function createPalette(typedName, hexes) {
   const palette = {
     id,
     name: nameFor(id, typedName),
-    colorIds: hexes,
+    hexes,
     createdAt: now,
     updatedAt: now,
   };
-  storePalette(palette);
-  useArchive.setState({ palettes: [palette, ...allPalettes()] });
+  addPalette(palette);
   return null;
 }
 
@@ -37,21 +35,16 @@ export function renamePalette(id, typedName) {
 }
 
 export function addToPalette(id, hex) {
-  const { colorIds } = allPalettes().find((palette) => palette.id === id);
-  const problem = colorIds.includes(hex)
+  const { hexes } = allPalettes().find((palette) => palette.id === id);
+  const problem = hexes.includes(hex)
     ? 'This color is already in that palette.'
-    : sizeProblem(colorIds.length + 1);
-  if (!problem) editPalette(id, () => ({ colorIds: [...colorIds, hex] }));
+    : sizeProblem(hexes.length + 1);
+  if (!problem) editPalette(id, () => ({ hexes: [...hexes, hex] }));
   return problem;
 }
 
 export const moveInPalette = (id, hex, step) =>
-  editPalette(id, ({ colorIds }) => ({ colorIds: moved(colorIds, hex, step) }));
+  editPalette(id, ({ hexes }) => ({ hexes: moved(hexes, hex, step) }));
 
 export const removeFromPalette = (id, hex) =>
-  editPalette(id, ({ colorIds }) => ({ colorIds: colorIds.filter((other) => other !== hex) }));
-
-export function deletePalette(id) {
-  discardPalette(id);
-  useArchive.setState({ palettes: othersThan(id) });
-}
+  editPalette(id, ({ hexes }) => ({ hexes: hexes.filter((other) => other !== hex) }));

@@ -2,14 +2,12 @@ import { useCallback } from 'react';
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
 import { Button, ButtonRow } from '../../components/Button';
 import { Chips } from '../../components/Chips';
-import { Page, PageBody } from '../../components/Page';
+import { Page } from '../../components/Page';
 import { ProblemText } from '../../components/ProblemText';
 import { Prompt } from '../../components/Prompt';
-import { UnlockPrompt } from '../../components/UnlockPrompt';
 import { ROUTES } from '../../config/routes';
 import { COLUMN, GAP, THEME } from '../../constants/tokens';
 import { loadArchive } from '../../stores/archive';
-import { useIsPro } from '../../stores/entitlement';
 import { CardGrid } from './components/CardGrid';
 import { ColorTile } from './components/ColorTile';
 import { PaletteCard } from './components/PaletteCard';
@@ -29,7 +27,7 @@ const EMPTY = {
   ),
 };
 
-function OpenArchive({ navigation }) {
+export function ArchiveScreen({ navigation }) {
   const {
     status,
     hexes,
@@ -123,21 +121,6 @@ function OpenArchive({ navigation }) {
           renderCard={(palette) => <PaletteCard palette={palette} onOpen={openPalette} />}
         />
       )}
-    </Page>
-  );
-}
-
-export function ArchiveScreen({ navigation }) {
-  if (useIsPro()) return <OpenArchive navigation={navigation} />;
-  return (
-    <Page title="Archive">
-      <PageBody>
-        <UnlockPrompt
-          testID="unlock-archive"
-          title="The archive needs Pro"
-          message="Anything you have saved is kept."
-        />
-      </PageBody>
     </Page>
   );
 }

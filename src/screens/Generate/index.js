@@ -1,14 +1,10 @@
 import { ConfirmDialog } from '../../components/ConfirmDialog';
 import { SpecimenView } from '../../components/SpecimenView';
-import { useIsPro } from '../../stores/entitlement';
-import { LockedSwatch } from './components/LockedSwatch';
 import { Toolbar } from './components/Toolbar';
 import { useGenerate } from './useGenerate';
 
 export function GenerateScreen() {
-  const isPro = useIsPro();
   const { specimen, isFirstColor, next, toggleSaved, question } = useGenerate();
-  if (!isPro) return <LockedSwatch hex={specimen.hex} />;
   return (
     <>
       <SpecimenView

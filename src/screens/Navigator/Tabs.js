@@ -5,6 +5,7 @@ import { ROUTES } from '../../config/routes';
 import { THEME } from '../../constants/tokens';
 import { ArchiveScreen } from '../Archive';
 import { GenerateScreen } from '../Generate';
+import { LockedArchiveScreen, LockedGenerateScreen } from '../Locked';
 import { SettingsScreen } from '../Settings';
 
 const Tab = createBottomTabNavigator();
@@ -12,9 +13,14 @@ const Tab = createBottomTabNavigator();
 const BAR_HEIGHT = 56;
 
 const TABS = [
-  { name: ROUTES.generate, screen: GenerateScreen, icon: 'color-palette' },
-  { name: ROUTES.archive, screen: ArchiveScreen, icon: 'grid' },
-  { name: ROUTES.settings, screen: SettingsScreen, icon: 'settings' },
+  {
+    name: ROUTES.generate,
+    screen: GenerateScreen,
+    locked: LockedGenerateScreen,
+    icon: 'color-palette',
+  },
+  { name: ROUTES.archive, screen: ArchiveScreen, locked: LockedArchiveScreen, icon: 'grid' },
+  { name: ROUTES.settings, screen: SettingsScreen, locked: SettingsScreen, icon: 'settings' },
 ];
 
 const optionsOf = ({ name, icon }) => ({
@@ -29,7 +35,7 @@ const optionsOf = ({ name, icon }) => ({
   ),
 });
 
-export function Tabs() {
+export function Tabs({ isPro }) {
   const { bottom } = useSafeAreaInsets();
   return (
     <Tab.Navigator
@@ -46,7 +52,7 @@ export function Tabs() {
         <Tab.Screen
           key={tab.name}
           name={tab.name}
-          component={tab.screen}
+          component={isPro ? tab.screen : tab.locked}
           options={optionsOf(tab)}
         />
       ))}

@@ -35,6 +35,7 @@ const modalLayout = ({ children }) => (
   </SafeAreaProvider>
 );
 
+/** The one place that checks Pro: without it, no screen that needs it exists. */
 export function Navigator() {
   const isPro = useIsPro();
   const navigation = useNavigationContainerRef();
@@ -42,10 +43,9 @@ export function Navigator() {
   return (
     <NavigationContainer ref={navigation} theme={NAVIGATION_THEME} documentTitle={DOCUMENT_TITLE}>
       <Stack.Navigator screenOptions={{ headerShown: false }}>
-        <Stack.Screen name={ROUTES.tabs} component={Tabs} />
+        <Stack.Screen name={ROUTES.tabs}>{() => <Tabs isPro={isPro} />}</Stack.Screen>
         <Stack.Group screenOptions={{ presentation: 'modal' }} screenLayout={modalLayout}>
           <Stack.Screen name={ROUTES.paywall} component={PaywallScreen} />
-          {/* Without Pro these screens do not exist, so losing it closes any that are open. */}
           {isPro && (
             <>
               <Stack.Screen name={ROUTES.modes} component={ModesScreen} />

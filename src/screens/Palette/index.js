@@ -7,8 +7,8 @@ import { BODY, Page } from '../../components/Page';
 import { PaletteNameForm } from '../../components/PaletteNameForm';
 import { Prompt } from '../../components/Prompt';
 import { ROUTES } from '../../config/routes';
-import { useArchive } from '../../stores/archive';
-import { deletePalette, renamePalette } from '../../stores/palettes';
+import { deletePalette, useArchive } from '../../stores/archive';
+import { renamePalette } from '../../stores/palettes';
 import { PaletteColorRow } from './components/PaletteColorRow';
 
 const EMPTY = (
@@ -25,7 +25,7 @@ export function PaletteScreen({ navigation, route }) {
   const [asking, setAsking] = useState(null);
   if (!palette) return null;
 
-  const { name, colorIds } = palette;
+  const { name, hexes } = palette;
   const close = () => setAsking(null);
 
   function deleteAndLeave() {
@@ -41,8 +41,8 @@ export function PaletteScreen({ navigation, route }) {
         testID="export-palette"
         kind="filled"
         title="Export"
-        disabled={colorIds.length === 0}
-        onPress={() => navigation.navigate(ROUTES.export, { title: name, hexes: colorIds })}
+        disabled={hexes.length === 0}
+        onPress={() => navigation.navigate(ROUTES.export, { title: name, hexes })}
       />
     </ButtonRow>
   );
@@ -50,7 +50,7 @@ export function PaletteScreen({ navigation, route }) {
   return (
     <Page isModal title={name} footer={footer}>
       <FlatList
-        data={colorIds}
+        data={hexes}
         keyExtractor={(hex) => hex}
         contentContainerStyle={styles.list}
         ListEmptyComponent={EMPTY}
@@ -59,7 +59,7 @@ export function PaletteScreen({ navigation, route }) {
             paletteId={id}
             hex={item}
             isFirst={index === 0}
-            isLast={index === colorIds.length - 1}
+            isLast={index === hexes.length - 1}
           />
         )}
       />

@@ -13,7 +13,7 @@ export const PaletteCard = memo(function PaletteCard({ palette, onOpen }) {
       onPress={() => onOpen(palette.id)}
       style={styles.card}
     >
-      <ColorDots hexes={palette.colorIds} />
+      <ColorDots hexes={palette.hexes} />
       <Text style={styles.name}>{palette.name}</Text>
       <Text style={TYPE.caption}>{paletteSize(palette)}</Text>
     </Tappable>

@@ -51,7 +51,7 @@ export function AddToPaletteDialog({ hex, onClose }) {
                   <Text style={TYPE.strong}>{palette.name}</Text>
                   <Text style={TYPE.caption}>{paletteSize(palette)}</Text>
                 </View>
-                <ColorDots hexes={palette.colorIds} />
+                <ColorDots hexes={palette.hexes} />
               </Tappable>
             ))}
             <ButtonRow>

@@ -2,10 +2,10 @@ import { BlurTargetView, BlurView } from 'expo-blur';
 import { useRef } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { UnlockPrompt } from '../../../components/UnlockPrompt';
 import { CARD, COLUMN, GAP, INKS, ROUND } from '../../../constants/tokens';
 import { contrastOf } from '../../../utils/color/contrast';
 import { rgbOfHex } from '../../../utils/color/space';
+import { UnlockPrompt } from './UnlockPrompt';
 
 // Bars stand in for the name and codes: a blur hides nothing from a screen reader.
 const BARS = [

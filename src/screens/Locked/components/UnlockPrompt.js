@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
-import { ROUTES } from '../config/routes';
-import { Button } from './Button';
-import { Prompt } from './Prompt';
+import { Button } from '../../../components/Button';
+import { Prompt } from '../../../components/Prompt';
+import { ROUTES } from '../../../config/routes';
 
 export function UnlockPrompt({ title, message, testID }) {
   const navigation = useNavigation();
