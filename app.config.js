@@ -2,6 +2,8 @@ const { withGradleProperties } = require('expo/config-plugins');
 const { version } = require('./package.json');
 
 const APP_ID = 'app.randomcolor.generator';
+/** Both stores want a higher one with every upload. */
+const BUILD_NUMBER = 2;
 const BACKDROP = '#2C3E50';
 
 /** AsyncStorage caps its Android database at 6 MB unless this Gradle property says otherwise. */
@@ -26,11 +28,13 @@ module.exports = () =>
     icon: './assets/icon.png',
     ios: {
       bundleIdentifier: APP_ID,
+      buildNumber: String(BUILD_NUMBER),
       supportsTablet: true,
       config: { usesNonExemptEncryption: false },
     },
     android: {
       package: APP_ID,
+      versionCode: BUILD_NUMBER,
       adaptiveIcon: { foregroundImage: './assets/mark.png', backgroundColor: BACKDROP },
       allowBackup: false,
       blockedPermissions: [
@@ -54,6 +58,8 @@ module.exports = () =>
         'expo-splash-screen',
         { image: './assets/mark.png', imageWidth: 220, backgroundColor: BACKDROP },
       ],
+      // Built with Xcode 27, an app without the scene life cycle stops at launch.
+      ['expo-build-properties', { ios: { enableSceneSupport: true } }],
       'expo-asset',
       'expo-iap',
     ],
