@@ -16,12 +16,12 @@ export function referenceHsl(r, g, b) {
   };
 }
 
-/** The algorithm of CSS Color 4, rounded to bytes. */
+/** The algorithm of CSS Color 4, from 0 to 255 and not yet rounded. */
 export function referenceRgb(h, s, l) {
   const reach = (s / 100) * Math.min(l / 100, 1 - l / 100);
   return [0, 8, 4].map((n) => {
     const k = (n + h / 30) % 12;
-    return Math.round(255 * (l / 100 - reach * Math.max(-1, Math.min(k - 3, 9 - k, 1))));
+    return 255 * (l / 100 - reach * Math.max(-1, Math.min(k - 3, 9 - k, 1)));
   });
 }
 

@@ -1,7 +1,7 @@
 import { create } from 'zustand';
 import { RECORD_NAMES } from '../constants/recordNames';
 import { firstSpreadHue, sample } from '../utils/color/modes';
-import { hexOf } from '../utils/color/space';
+import { hexOf, rgbOfHex } from '../utils/color/space';
 import { createSpecimen, isSpecimen } from '../utils/color/specimen';
 import { withNewest } from '../utils/history';
 import { keepStored } from './keepStored';
@@ -26,23 +26,30 @@ export const currentSpecimen = ({ history, currentIndex }) => history[currentInd
 
 export const loadGenerator = () => keepStored(useGenerator, RECORD, ({ mode, ...kept }) => kept);
 
-export const setMode = (mode) => useGenerator.setState({ mode });
-
-export function generate() {
-  useGenerator.setState((state) => {
-    const { rgb, spreadHue } = sample(state.mode, state.spreadHue);
-    return { ...withNewest(state, createSpecimen(hexOf(rgb), state.mode)), spreadHue };
-  });
+function draw(state) {
+  const onScreen = currentSpecimen(state);
+  const last = { rgb: onScreen && rgbOfHex(onScreen.hex), spreadHue: state.spreadHue };
+  const { rgb, spreadHue } = sample(state.mode, last);
+  return { ...state, ...withNewest(state, createSpecimen(hexOf(rgb), state.mode)), spreadHue };
 }
 
 /** Starts in a mode, on the last color or else a first one. */
-export function openGenerator(mode) {
-  setMode(mode);
-  if (!useGenerator.getState().history.length) generate();
-}
+export const openGenerator = (mode) =>
+  useGenerator.setState((state) => (state.history.length ? { mode } : draw({ ...state, mode })));
 
-export const stepBack = () =>
-  useGenerator.setState(({ currentIndex }) => ({ currentIndex: Math.max(0, currentIndex - 1) }));
+export const generate = () => useGenerator.setState(draw);
+
+/** A different mode shows its first color at once. */
+export const chooseMode = (mode) =>
+  useGenerator.setState((state) => (state.mode === mode ? state : draw({ ...state, mode })));
+
+/** Moves through the history: -1 is Back and 1 is Forward. */
+export const stepBy = (step) =>
+  useGenerator.setState((state) =>
+    state.currentIndex + step in state.history
+      ? { currentIndex: state.currentIndex + step }
+      : state,
+  );
 
 export const showColor = (hex) =>
   useGenerator.setState((state) =>

@@ -1,7 +1,11 @@
 import { LINEAR } from './space';
 
+export const LEAST_RATIOS = { AAA: 7, AA: 4.5, 'AA-large': 3 };
+
+const { AAA, AA, 'AA-large': AA_LARGE } = LEAST_RATIOS;
+
 const gradeOf = (ratio) =>
-  ratio >= 7 ? 'AAA' : ratio >= 4.5 ? 'AA' : ratio >= 3 ? 'AA-large' : 'fail';
+  ratio >= AAA ? 'AAA' : ratio >= AA ? 'AA' : ratio >= AA_LARGE ? 'AA-large' : 'fail';
 
 /** Two decimals, but never rounded up into a grade that the ratio has not earned. */
 function shownRatio(ratio, grade) {

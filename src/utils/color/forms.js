@@ -1,16 +1,14 @@
 // Every way a color is written, for the code rows and the exports alike.
 // Nothing here follows the device's locale.
+import { decimalHslOf, hslOf, wholeHslOf } from './hsl';
 
-const oneDecimal = (value) => Math.round(value * 10) / 10;
 const fraction = (byte) => (byte / 255).toFixed(3);
 
-/** HSL for programs: one decimal is the least that returns to the same RGB for every color. */
-export const exactHsl = ({ h, s, l }) => [oneDecimal(h), oneDecimal(s), oneDecimal(l)];
+const inDegrees = ({ h, s, l }) => `${h}°, ${s}%, ${l}%`;
+const inCss = ({ h, s, l }) => `hsl(${h}, ${s}%, ${l}%)`;
+const inChannels = ({ h, s, l }) => `${h} ${s}% ${l}%`;
 
-function cssHsl(color) {
-  const [h, s, l] = exactHsl(color);
-  return `hsl(${h}, ${s}%, ${l}%)`;
-}
+export const exactHsl = (color) => Object.values(decimalHslOf(color));
 
 /** The keys are stored with the user's settings. */
 export const CODES = {
@@ -28,6 +26,11 @@ export const CODES = {
     forms: {
       standard: { use: 'Standard', write: ({ r, g, b }) => `${r}, ${g}, ${b}` },
       css: { use: 'CSS', write: ({ r, g, b }) => `rgb(${r}, ${g}, ${b})` },
+      channels: { use: 'CSS variables', write: ({ r, g, b }) => `${r} ${g} ${b}` },
+      unit: {
+        use: 'Shaders, game engines',
+        write: ({ r, g, b }) => `${fraction(r)}, ${fraction(g)}, ${fraction(b)}`,
+      },
       swiftui: {
         use: 'SwiftUI',
         write: ({ r, g, b }) =>
@@ -39,10 +42,12 @@ export const CODES = {
     label: 'HSL',
     forms: {
       standard: {
-        use: 'Standard, rounded',
-        write: ({ h, s, l }) => `${Math.round(h) % 360}°, ${Math.round(s)}%, ${Math.round(l)}%`,
+        use: 'Standard',
+        write: (color) => inDegrees(wholeHslOf(color) ?? decimalHslOf(color)),
       },
-      css: { use: 'CSS, exact', write: cssHsl },
+      css: { use: 'CSS', write: (color) => inCss(decimalHslOf(color)) },
+      channels: { use: 'CSS variables', write: (color) => inChannels(decimalHslOf(color)) },
+      rounded: { use: 'Rounded, can be slightly off', write: (color) => inDegrees(hslOf(color)) },
     },
   },
 };

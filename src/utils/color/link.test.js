@@ -6,6 +6,9 @@ test.each([
   ['http://localhost/?color=#3a7bd5', '#3A7BD5'],
   ['http://localhost/?color=%233A7BD5&from=mail', '#3A7BD5'],
   ['http://localhost/?from=mail&Color=%20f0a+', '#FF00AA'],
+  ['http://localhost/?color=ABCDEF#top', '#ABCDEF'],
+  ['randomcolor://?color=#abcdef#top', '#ABCDEF'],
+  ['exp://192.168.1.5:8081/--/?color=abc', '#AABBCC'],
 ])('%s names %s', (url, hex) => expect(readColorLink(url)).toEqual({ hex }));
 
 test.each(['', 'red', '12345', '3A7BD5FF', '##fff', '%E0%A4%A', '3A 7B D5', '<b>'])(
@@ -17,6 +20,25 @@ test.each(['', 'red', '12345', '3A7BD5FF', '##fff', '%E0%A4%A', '3A 7B D5', '<b>
   },
 );
 
-test.each([null, 'randomcolor://', 'http://localhost/?bgcolor=fff'])('%s is no color link', (url) =>
-  expect(readColorLink(url)).toBeNull(),
+test.each([
+  'randomcolor://?colour=3A7BD5',
+  'randomcolor://?hex=3A7BD5',
+  'randomcolor://3A7BD5',
+  'randomcolor://#3A7BD5',
+  'http://localhost/?bgcolor=fff',
+  'http://localhost/#3A7BD5',
+])('%s has content but no color, and is told the form', (url) =>
+  expect(readColorLink(url)).toEqual({ problem: expect.stringContaining('?color=3A7BD5') }),
 );
+
+test.each([
+  null,
+  '',
+  'randomcolor://',
+  'randomcolor:///?',
+  'http://localhost:8081/',
+  'https://localhost/preview/index.html',
+  'exp://192.168.1.5:8081',
+  'exp+random-color-generator://expo-development-client/?url=http%3A%2F%2F192.168.1.5%3A8081',
+  'randomcolor://expo-development-client/?url=http%3A%2F%2F192.168.1.5%3A8081',
+])('%s only opens the app', (url) => expect(readColorLink(url)).toBeNull());

@@ -19,7 +19,7 @@ export function ruleOf(mode) {
   }
   return {
     words: hueStep
-      ? 'The hue starts anywhere, then turns by the golden ratio of the wheel for each color, so one color lands far from the next. Saturation and lightness are picked evenly from their ranges.'
+      ? 'The hue turns from the color on screen by the golden ratio of the wheel, so one color lands far from the next. Saturation and lightness are picked evenly from their ranges.'
       : 'Hue, saturation and lightness are each picked at random, evenly across their ranges.',
     ranges: [
       ['Hue', hueStep ? `previous + ${hueStep}°` : hueSpan(h)],

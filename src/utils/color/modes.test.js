@@ -1,66 +1,79 @@
+import * as fc from 'fast-check';
+import { referenceHsl } from '../../../scripts/verify/reference';
 import { seeded } from '../../../test/random';
+import { codeText } from './forms';
 import { ruleOf } from './modeRule';
 import { sample, sampleRun } from './modes';
-import { hslOf } from './space';
+import { rgbOfInteger } from './space';
 
-const draw = (mode) => sampleRun(mode, 6000, seeded(11)).map(hslOf);
-const share = (values, matches) => values.filter(matches).length / values.length;
+const shownHsl = (rgb) =>
+  codeText(rgb, 'hsl')
+    .match(/[\d.]+/g)
+    .map(Number);
+const shownHue = (rgb) => shownHsl(rgb)[0];
+const trueHue = ({ r, g, b }) => referenceHsl(r, g, b).h.reduce((top, bottom) => top / bottom);
+const offStep = (from, to) => Math.abs(((to - from + 360) % 360) - 222.49);
 
-function expectToFill(values, [least, most], margin) {
-  expect(Math.abs(Math.min(...values) - least)).toBeLessThanOrEqual(margin);
-  expect(Math.abs(Math.max(...values) - most)).toBeLessThanOrEqual(margin);
-  expect(share(values, (value) => value < (least + most) / 2)).toBeCloseTo(0.5, 1);
+/** Each fifth of the range's whole values must get its fair share, to within 15%. */
+function expectEven(values, [least, most]) {
+  const size = most - least + 1;
+  const groupOf = (value) => Math.floor(((value - least) * 5) / size);
+  expect(values.filter((value) => !Number.isInteger(value))).toEqual([]);
+  expect([Math.min(...values), Math.max(...values)]).toEqual([least, most]);
+  const range = Array.from({ length: size }, (_, index) => least + index);
+  for (let group = 0; group < 5; group++) {
+    const share = (of) => of.filter((value) => groupOf(value) === group).length / of.length;
+    expect(Math.abs(share(values) / share(range) - 1)).toBeLessThan(0.15);
+  }
 }
 
 test.each([
-  ['pastel', [0, 360], [25, 60], [78, 90]],
-  ['vivid', [0, 360], [75, 100], [45, 60]],
-  ['muted', [0, 360], [10, 35], [35, 65]],
-  ['deep', [0, 360], [30, 80], [6, 20]],
+  ['pastel', [0, 359], [25, 60], [78, 90]],
+  ['vivid', [0, 359], [75, 100], [45, 60]],
+  ['muted', [0, 359], [10, 35], [35, 65]],
+  ['deep', [0, 359], [30, 80], [6, 20]],
+  ['warm', [330, 420], [45, 90], [35, 70]],
   ['cool', [160, 280], [35, 85], [30, 70]],
-  ['spread', [0, 360], [55, 85], [45, 65]],
-  ['warm', null, [45, 90], [35, 70]],
-])('%s fills its ranges evenly, give or take RGB rounding', (mode, h, s, l) => {
-  const colors = draw(mode);
-  if (h)
-    expectToFill(
-      colors.map((color) => color.h),
-      h,
-      2,
+  ['spread', [0, 359], [55, 85], [45, 65]],
+])('%s shows whole numbers that fill its ranges evenly', (mode, ...ranges) => {
+  const colors = sampleRun(mode, 20000, seeded(11)).map(shownHsl);
+  ranges.forEach((range, part) => {
+    const pastRed = (value) => (part === 0 && value < range[0] ? value + 360 : value);
+    expectEven(
+      colors.map((hsl) => pastRed(hsl[part])),
+      range,
     );
-  expectToFill(
-    colors.map((color) => color.s),
-    s,
-    3,
+  });
+});
+
+test.each([
+  ['shown', shownHue],
+  ['recomputed', trueHue],
+])('check 3: %s Spread hues differ by 222.49°, with no drift over a run', (_, hueOf) => {
+  const hues = sampleRun('spread', 20000, seeded(3)).map(hueOf);
+  expect(Math.max(...hues.slice(1).map((hue, i) => offStep(hues[i], hue)))).toBeLessThan(1);
+  const drift = (hues[0] + 19999 * 222.4922 - hues[19999] + 180) % 360;
+  expect(Math.abs(drift - 180)).toBeLessThan(1.5);
+});
+
+test('Spread steps from whatever color is on screen', () => {
+  const random = seeded(5);
+  const hues = fc.double({ min: 0, max: 360, noNaN: true });
+  fc.assert(
+    fc.property(fc.nat(2 ** 24 - 1).map(rgbOfInteger), hues, (rgb, anyHue) =>
+      [anyHue, shownHue(rgb) + 0.49].every((spreadHue) => {
+        const next = sample('spread', { rgb, spreadHue }, random).rgb;
+        return [shownHue, trueHue].every((hueOf) => offStep(hueOf(rgb), hueOf(next)) < 1);
+      }),
+    ),
+    { numRuns: 3000 },
   );
-  expectToFill(
-    colors.map((color) => color.l),
-    l,
-    0.5,
-  );
-});
-
-test('Warm is even over its 90°, a third of it before red', () => {
-  const hues = draw('warm').map(({ h }) => (h > 180 ? h - 360 : h));
-  expectToFill(hues, [-30, 60], 1);
-  expect(share(hues, (hue) => hue < 0)).toBeCloseTo(1 / 3, 1);
-});
-
-test('check 3: consecutive Spread hues differ by 222.49°', () => {
-  const hues = draw('spread').map(({ h }) => h);
-  const errors = hues.slice(1).map((hue, i) => Math.abs(((hue - hues[i] + 360) % 360) - 222.49));
-  expect(Math.max(...errors)).toBeLessThan(1);
-  expect(sample('spread', 200).spreadHue).toBeCloseTo(62.4922, 9);
-});
-
-test('other modes leave the Spread hue alone', () => {
-  expect(['vivid', 'any'].map((mode) => sample(mode, 200).spreadHue)).toEqual([200, 200]);
 });
 
 test('Any gives each of the 256 channel values an equal slice of the random source', () => {
   for (let byte = 0; byte < 256; byte++) {
     for (const position of [byte / 256, (byte + 0.999) / 256]) {
-      expect(sample('any', 0, () => position).rgb).toEqual({ r: byte, g: byte, b: byte });
+      expect(sample('any', {}, () => position).rgb).toEqual({ r: byte, g: byte, b: byte });
     }
   }
 });

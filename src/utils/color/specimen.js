@@ -1,13 +1,16 @@
 import { nanoid } from 'nanoid/non-secure';
 import { isMode } from './modes';
 import { nameOf } from './naming';
-import { hexOf, hslOf, isHex, rgbOfHex } from './space';
+import { hexOf, isHex, rgbOfHex } from './space';
 
-/** Everything that follows from one integer RGB, so that the codes and the name always agree. */
-export function colorOf(rgb) {
-  const { h, s, l } = hslOf(rgb);
-  return { hex: hexOf(rgb), r: rgb.r, g: rgb.g, b: rgb.b, h, s, l, name: nameOf(rgb) };
-}
+/** One integer RGB with its hex and name. Every code is written from it, so they all agree. */
+export const colorOf = (rgb) => ({
+  hex: hexOf(rgb),
+  r: rgb.r,
+  g: rgb.g,
+  b: rgb.b,
+  name: nameOf(rgb),
+});
 
 export const colorOfHex = (hex) => colorOf(rgbOfHex(hex));
 

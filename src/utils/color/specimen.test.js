@@ -4,7 +4,7 @@ import cases from '../../../test/fixtures/color-cases.json';
 import { contrastOf, ratioText } from './contrast';
 import { codeText } from './forms';
 import { rgbOfInteger } from './space';
-import { colorOf, colorOfHex } from './specimen';
+import { colorOfHex } from './specimen';
 
 const anyRgb = fc.nat(2 ** 24 - 1).map(rgbOfInteger);
 
@@ -15,6 +15,7 @@ test.each(cases)('$hex: $why', ({ why, ...expected }) => {
     hex: codeText(color, 'hex'),
     rgb: codeText(color, 'rgb'),
     hsl: codeText(color, 'hsl'),
+    roundedHsl: codeText(color, 'hsl', 'rounded'),
     cssHsl: codeText(color, 'hsl', 'css'),
     vsWhite: { shown: ratioText(readout.vsWhite), grade: readout.gradeWhite },
     vsBlack: { shown: ratioText(readout.vsBlack), grade: readout.gradeBlack },
@@ -29,12 +30,11 @@ test('codes, forms, ratios and grades agree with the reference', () => {
   );
 });
 
-test('unrounded HSL stays within its ranges', () => {
-  fc.assert(
-    fc.property(anyRgb, (rgb) => {
-      const { h, s, l } = colorOf({ ...rgb, r: rgb.r % 2 ? 255 : 0 });
-      return h >= 0 && h < 360 && s >= 0 && s <= 100 && l >= 0 && l <= 100;
-    }),
-    { numRuns: 3000 },
-  );
+test.each(['#CC5544', '#881100'])('the hue 7.5° of %s rounds up', (hex) =>
+  expect(codeText(colorOfHex(hex), 'hsl', 'rounded')).toMatch(/^8°/),
+);
+
+test('whole numbers that land on half a channel are not taken for exact', () => {
+  // Half of 255 is 127.5, which one converter makes 127 and another 128.
+  expect(codeText(colorOfHex('#808080'), 'hsl')).toBe('0°, 0%, 50.2%');
 });
