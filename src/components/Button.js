@@ -1,21 +1,33 @@
-import { ActivityIndicator, StyleSheet, Text, View } from 'react-native';
+import { StyleSheet, Text, View } from 'react-native';
 import { GAP, ROUND, ROW, THEME, TYPE } from '../constants/tokens';
+import { Icon } from './Icon';
+import { Spinner } from './Spinner';
 import { DIMMED, Tappable } from './Tappable';
 
-/** `kind` is `filled` for the main action, `outlined` for the others, or `bare` in a header. */
+const KIND_INKS = {
+  filled: THEME.card,
+  outlined: THEME.text,
+  danger: THEME.accentText,
+  bare: THEME.accentText,
+};
+
+/**
+ * `kind` is `filled` for the main action, `danger` for one that deletes, `outlined` for the others,
+ * or `bare` in a header.
+ */
 export function Button({ title, kind = 'outlined', ink, isBusy = false, ...props }) {
-  const isFilled = kind === 'filled';
-  const color = ink ?? (isFilled ? THEME.card : THEME.accentText);
+  const color = ink ?? KIND_INKS[kind];
   return (
     <Tappable
       label={title}
       ink={color}
       aria-busy={isBusy}
-      pressedStyle={isFilled ? DIMMED : undefined}
-      style={[styles.button, styles[kind], { borderColor: color }]}
+      pressedStyle={kind === 'filled' ? DIMMED : undefined}
+      style={[styles.button, styles[kind], ink && { borderColor: ink }]}
       {...props}
     >
-      {isBusy && <ActivityIndicator color={color} aria-hidden />}
+      {isBusy && <Spinner color={color} />}
+      {kind === 'danger' && <Icon name="trash-outline" size={18} color={color} />}
       <Text style={[styles.title, { color }]}>{title}</Text>
     </Tappable>
   );
@@ -28,14 +40,15 @@ const styles = StyleSheet.create({
   button: {
     ...ROW,
     justifyContent: 'center',
-    gap: GAP.x2,
+    gap: GAP.x1,
     maxWidth: '100%',
     paddingHorizontal: GAP.x3,
     paddingVertical: GAP.x2,
     borderRadius: ROUND.control,
   },
   filled: { flexGrow: 1, backgroundColor: THEME.accentText },
-  outlined: { flexGrow: 1, borderWidth: 1 },
+  outlined: { flexGrow: 1, borderWidth: 1, borderColor: THEME.outline },
+  danger: { flexGrow: 1, borderWidth: 1, borderColor: THEME.accentText },
   title: { ...TYPE.strong, flexShrink: 1, textAlign: 'center' },
   row: { flexDirection: 'row', flexWrap: 'wrap', gap: GAP.x2, alignSelf: 'stretch' },
 });

@@ -1,9 +1,37 @@
 import { useRef } from 'react';
 import { Pressable, StyleSheet } from 'react-native';
 import { ALPHA, TARGET, THEME } from '../constants/tokens';
+import { isSecondHalf } from '../utils/doubleTap';
 
-/** The base of every control: a thumb-sized target with a role that shows when it is pressed. */
-export function Tappable({ label, ink = THEME.text, pressedStyle, style, onLongPress, ...props }) {
+let lastTap = null;
+
+/**
+ * A key or a screen reader presses at no place, and always counts. The time is the event's own,
+ * because a slow render can hold the second tap back for longer than a double tap lasts.
+ */
+function counts(event, repeats) {
+  const { pageX, pageY, timestamp, timeStamp } = event?.nativeEvent ?? {};
+  if (!pageX && !pageY) return true;
+  const tap = { x: pageX, y: pageY, time: timestamp ?? timeStamp, repeats };
+  if (lastTap && isSecondHalf(lastTap, tap)) return false;
+  lastTap = tap;
+  return true;
+}
+
+/**
+ * The base of every control: a thumb-sized target with a role that shows when it is pressed. A
+ * double tap is one tap, unless it `repeats`: that is for controls that are tapped fast on purpose.
+ */
+export function Tappable({
+  label,
+  ink = THEME.text,
+  repeats = false,
+  pressedStyle,
+  style,
+  onPress,
+  onLongPress,
+  ...props
+}) {
   const wasHeld = useRef(false);
   // A browser clicks whatever is under a finger as it lifts, such as the dialog that it just opened.
   const holding = onLongPress && {
@@ -20,6 +48,7 @@ export function Tappable({ label, ink = THEME.text, pressedStyle, style, onLongP
       aria-label={label}
       // On web a press otherwise begins 50 ms after the finger comes down.
       delayPressIn={0}
+      onPress={(event) => counts(event, repeats) && onPress()}
       style={({ pressed }) => [
         styles.target,
         style,
@@ -39,3 +68,6 @@ const styles = StyleSheet.create({
 
 /** The pressed look for a control with a fill of its own. */
 export const DIMMED = { opacity: 0.75 };
+
+/** For a surface that shows its press by what it does, such as the swatch. */
+export const UNCHANGED = {};

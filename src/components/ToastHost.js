@@ -1,46 +1,59 @@
 import { useId, useLayoutEffect } from 'react';
-import { Platform, StyleSheet, Text, View } from 'react-native';
+import { StyleSheet, Text, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Toast from 'react-native-toast-message';
 import { create } from 'zustand';
-import { CONTENT_WIDTH, GAP, ROUND, ROW, TARGET, THEME, TYPE } from '../constants/tokens';
-import { useNotice } from '../services/notices';
+import { CONTENT_WIDTH, GAP, HEADER_HEIGHT, ROUND, ROW, THEME, TYPE } from '../constants/tokens';
+import { dismissNotice, resumeNotice } from '../services/notices';
+import { Button } from './Button';
 import { Icon } from './Icon';
+import { Tappable } from './Tappable';
 
-// Phones are told to speak a notice when it is shown; a browser needs a live region.
-const LIVE_REGION = Platform.OS === 'web' ? { role: 'status' } : null;
-
-function renderNotice({ type, isVisible, text1, text2, props }) {
-  const isProblem = type === 'error';
+/** It takes every tap on it, so that none reaches a control that it hides. */
+function Notice({ title, detail, isProblem, undo }) {
+  function undoOnce() {
+    dismissNotice();
+    undo();
+  }
   return (
-    <View style={styles.lane} {...LIVE_REGION}>
-      {isVisible && (
-        <View key={props.serial} testID="toast" style={[styles.toast, isProblem && styles.problem]}>
-          <Icon name={isProblem ? 'alert-circle' : 'checkmark-circle'} color={THEME.card} />
-          <View style={styles.words}>
-            <Text style={styles.title}>{text1}</Text>
-            {!!text2 && <Text style={isProblem ? styles.detail : styles.code}>{text2}</Text>}
-          </View>
+    <View testID="toast" style={[styles.toast, isProblem && styles.problem]}>
+      <Tappable
+        accessibilityHint="Closes the message"
+        onPress={dismissNotice}
+        style={styles.message}
+      >
+        <Icon name={isProblem ? 'alert-circle' : 'checkmark-circle'} color={THEME.card} />
+        <View style={styles.words}>
+          <Text style={styles.title}>{title}</Text>
+          {!!detail && <Text style={styles.detail}>{detail}</Text>}
+        </View>
+      </Tappable>
+      {undo && (
+        <View style={styles.action}>
+          <Button testID="undo" kind="bare" ink={THEME.chosen} title="Undo" onPress={undoOnce} />
         </View>
       )}
     </View>
   );
 }
 
-const RENDERERS = { success: renderNotice, error: renderNotice };
+const RENDERERS = {
+  success: ({ isVisible, props: notice }) => (
+    <View role="status" style={styles.lane}>
+      {isVisible && <Notice key={notice.serial} {...notice} />}
+    </View>
+  ),
+};
 const AT_ONCE = { type: 'timing', duration: 0 };
 
-function NoticeToast() {
+/** Under the header, whose controls stay in reach, and clear of Android's own copy notice below. */
+function TopmostToast() {
   const { top } = useSafeAreaInsets();
-  const { serial, endsAt, type, text1, text2 } = useNotice();
-  useLayoutEffect(() => {
-    const visibilityTime = endsAt - Date.now();
-    if (visibilityTime > 0) Toast.show({ type, text1, text2, visibilityTime, props: { serial } });
-  }, [serial, endsAt, type, text1, text2]);
+  useLayoutEffect(resumeNotice, [top]);
   return (
     <Toast
       config={RENDERERS}
-      topOffset={top + GAP.x2}
+      topOffset={top + HEADER_HEIGHT + GAP.x2}
       swipeable={false}
       animationConfig={AT_ONCE}
     />
@@ -59,29 +72,31 @@ export function ToastHost() {
     useHosts.setState(({ ids }) => ({ ids: [...ids, id] }));
     return () => useHosts.setState(({ ids }) => ({ ids: ids.filter((other) => other !== id) }));
   }, [id]);
-  return useHosts(({ ids }) => ids[ids.length - 1] === id) && <NoticeToast />;
+  return useHosts(({ ids }) => ids[ids.length - 1] === id) && <TopmostToast />;
 }
 
 const styles = StyleSheet.create({
-  lane: { maxWidth: '100%', paddingHorizontal: GAP.x4, pointerEvents: 'none' },
+  lane: { maxWidth: '100%', paddingHorizontal: GAP.x4, pointerEvents: 'box-none' },
   // A dark fill inside a white edge stands out from any color.
   toast: {
-    ...ROW,
-    gap: GAP.x2,
-    minHeight: TARGET,
+    flexDirection: 'row',
     maxWidth: CONTENT_WIDTH,
-    paddingVertical: GAP.x2,
-    paddingLeft: GAP.x3,
-    paddingRight: GAP.x4,
+    overflow: 'hidden',
     borderRadius: ROUND.card,
     borderWidth: 1,
     borderColor: THEME.card,
     backgroundColor: THEME.text,
-    pointerEvents: 'none',
   },
   problem: { backgroundColor: THEME.accentText },
+  message: {
+    ...ROW,
+    flexShrink: 1,
+    gap: GAP.x2,
+    paddingVertical: GAP.x2,
+    paddingHorizontal: GAP.x3,
+  },
   words: { flexShrink: 1 },
   title: { ...TYPE.strong, color: THEME.card },
   detail: { ...TYPE.note, color: THEME.card },
-  code: { ...TYPE.code, color: THEME.card },
+  action: { flexDirection: 'row', borderLeftWidth: 1, borderColor: THEME.secondary },
 });

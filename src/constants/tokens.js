@@ -23,6 +23,7 @@ export const GAP = { x1: 4, x2: 8, x3: 12, x4: 16, x6: 24, x8: 32 };
 export const ROUND = { control: 8, card: 15, dialog: 20, pill: 999 };
 
 export const TARGET = 44;
+export const HEADER_HEIGHT = 56;
 export const CONTENT_WIDTH = 520;
 
 /** Also the font's file name and PostScript name, which is what Android and iOS look it up by. */

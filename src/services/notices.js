@@ -1,21 +1,34 @@
-import { AccessibilityInfo } from 'react-native';
-import { create } from 'zustand';
-import { CONFIRMATION_MS, PROBLEM_MS } from '../constants/timings';
+// Toasts. Each takes the place of the last, and is spoken.
+import Toast from 'react-native-toast-message';
+import { CONFIRMATION_MS, PROBLEM_MS, UNDO_MS } from '../constants/timings';
+import { speak } from './speech';
 
-/** The newest notice, which the topmost ToastHost shows until `endsAt`. */
-export const useNotice = create(() => ({ serial: 0, endsAt: 0 }));
+let newest = { serial: 0, endsAt: 0 };
 
-const notice = (type, duration) => (text1, text2) => {
-  useNotice.setState(({ serial }) => ({
-    serial: serial + 1,
-    type,
-    text1,
-    text2,
-    endsAt: Date.now() + duration,
-  }));
-  AccessibilityInfo.announceForAccessibility(text2 ? `${text1}: ${text2}` : text1);
-};
+/** Shows the newest notice for the time that it has left, as when the topmost host changes. */
+export function resumeNotice() {
+  const visibilityTime = newest.endsAt - Date.now();
+  if (visibilityTime > 0) Toast.show({ visibilityTime, props: newest });
+}
 
-/** Each shows a title with optional detail in place of the last notice, and speaks it. */
-export const showConfirmation = notice('success', CONFIRMATION_MS);
-export const showProblem = notice('error', PROBLEM_MS);
+export function dismissNotice() {
+  newest.endsAt = 0;
+  Toast.hide();
+}
+
+function show(duration, notice) {
+  newest = { ...notice, serial: newest.serial + 1, endsAt: Date.now() + duration };
+  resumeNotice();
+  speak(notice.detail ? `${notice.title}: ${notice.detail}` : notice.title);
+}
+
+export const showConfirmation = (title, detail) => show(CONFIRMATION_MS, { title, detail });
+
+export const showProblem = (title, detail) => show(PROBLEM_MS, { title, detail, isProblem: true });
+
+export const offerUndo = (title, undo) => show(UNDO_MS, { title, undo });
+
+/** For a change after which the Undo on offer would no longer be right. */
+export function withdrawUndo() {
+  if (newest.undo) dismissNotice();
+}
