@@ -1,5 +1,7 @@
+import pTimeout from 'p-timeout';
 import { CLIPBOARD_PATIENCE_MS } from '../constants/timings';
 import { writeClipboard } from './clipboard';
+import { logFailure } from './log';
 
 let newest = null;
 let isWriting = false;
@@ -7,9 +9,28 @@ let isWriting = false;
 async function didWrite(text) {
   try {
     return (await writeClipboard(text)) === true;
-  } catch {
+  } catch (cause) {
+    logFailure('Copying', cause);
     return false;
   }
+}
+
+/** A write that was given up on has landed: over a later copy, which is then made again, or not. */
+function afterLateWrite(text) {
+  if (text !== newest.text) requestCopy(newest.text, newest.report);
+  else if (!isWriting) newest.report(true);
+}
+
+function writeInTime(text) {
+  const write = didWrite(text);
+  return pTimeout(write, {
+    milliseconds: CLIPBOARD_PATIENCE_MS,
+    fallback() {
+      logFailure('Copying', 'The clipboard did not answer in time.');
+      write.then((isCopied) => isCopied && afterLateWrite(text));
+      return false;
+    },
+  });
 }
 
 async function drain() {
@@ -18,20 +39,17 @@ async function drain() {
   let isCopied;
   do {
     request = newest;
-    isCopied = await didWrite(request.text);
+    isCopied = await writeInTime(request.text);
   } while (request !== newest);
   isWriting = false;
-  clearTimeout(request.deadline);
   request.report(isCopied);
 }
 
 /**
- * Copies text and calls `report(isCopied)`. Writes go one at a time, so a slow one cannot land on
- * top of a later one, and only the newest request is reported. A write that stalls is reported as
- * failed, and once more when it ends.
+ * Copies text and calls `report(isCopied)`. Writes go one at a time, so the clipboard ends with the
+ * newest request, and only that one is reported. A write that stalls fails and makes way.
  */
 export function requestCopy(text, report) {
-  clearTimeout(newest?.deadline);
-  newest = { text, report, deadline: setTimeout(() => report(false), CLIPBOARD_PATIENCE_MS) };
+  newest = { text, report };
   if (!isWriting) drain();
 }

@@ -1,28 +1,36 @@
-import { memo, useCallback } from 'react';
-import { StyleSheet, Text, View, useWindowDimensions } from 'react-native';
-import { ALPHA, GAP, MONO, ROUND, ROW } from '../../constants/tokens';
-import { CODES } from '../../utils/color/forms';
+import { memo, useCallback, useMemo } from 'react';
+import { Text, View, useWindowDimensions } from 'react-native';
+import { ALPHA, CONTENT_WIDTH } from '../../constants/tokens';
+import { useSettings } from '../../stores/settings';
+import { codeFit } from '../../utils/color/codeFit';
+import { CODES, codeText } from '../../utils/color/forms';
 import { IconButton } from '../IconButton';
+import { CodeText } from './CodeText';
 import { CopyTarget } from './CopyTarget';
+import { LABEL_WIDTH, ROW_TRIMMINGS, styles } from './styles';
 
-/** Longer than any standard form. */
-const LONG_TEXT = 18;
+/** From this text size up, the code goes under its label and has the row's whole width. */
+const STACKING_SCALE = 1.25;
 
-export const CodeRow = memo(function CodeRow({
-  code,
-  text,
-  ink,
-  isRoomy,
-  copy,
-  isCopied,
-  onOpenForms,
-}) {
+function useLayout(code, form, isRoomy) {
+  const { width: screenWidth, fontScale } = useWindowDimensions();
+  return useMemo(() => {
+    const isStacked = fontScale >= STACKING_SCALE;
+    const labelWidth = LABEL_WIDTH * fontScale;
+    const width =
+      Math.min(screenWidth, CONTENT_WIDTH) - ROW_TRIMMINGS - (isStacked ? 0 : labelWidth);
+    const fit = codeFit(code, form, { width, largest: isRoomy ? 22 : 17, fontScale });
+    return { ...fit, isStacked, labelWidth };
+  }, [code, form, isRoomy, screenWidth, fontScale]);
+}
+
+export const CodeRow = memo(function CodeRow({ code, color, ink, isRoomy, onOpenForms }) {
+  const form = useSettings(({ forms }) => forms[code]);
+  const { fontSize, minHeight, isStacked, labelWidth } = useLayout(code, form, isRoomy);
+  const text = codeText(color, code, form);
   const name = CODES[code].label;
   const formsLabel = `Other ${name} forms`;
   const openForms = useCallback(() => onOpenForms(code), [code, onOpenForms]);
-  const fontSize = (isRoomy ? 22 : 17) * (text.length >= LONG_TEXT ? 0.72 : 1);
-  // With large text, the code drops below its label and has the row's whole width.
-  const flexBasis = 120 * useWindowDimensions().fontScale;
   return (
     <View style={[styles.row, { borderColor: ink + ALPHA.rule }]}>
       <CopyTarget
@@ -30,18 +38,20 @@ export const CodeRow = memo(function CodeRow({
         name={name}
         text={text}
         ink={ink}
-        copy={copy}
-        isCopied={isCopied}
         onLongPress={openForms}
         accessibilityActions={[{ name: 'forms', label: formsLabel }]}
         onAccessibilityAction={openForms}
-        style={[styles.target, isRoomy && styles.roomy]}
+        style={[styles.rowTarget, isRoomy && styles.roomyRow]}
       >
-        <View style={styles.words}>
-          <Text style={[styles.name, { color: ink }]}>{name}</Text>
-          <Text testID={`text-${code}`} style={[styles.code, { color: ink, fontSize, flexBasis }]}>
-            {text}
-          </Text>
+        <View style={isStacked ? styles.stacked : styles.sideBySide}>
+          <Text style={[styles.rowLabel, { color: ink, width: labelWidth }]}>{name}</Text>
+          <View style={[styles.codeBox, { minHeight }]}>
+            <CodeText
+              testID={`text-${code}`}
+              text={text}
+              style={[styles.code, { color: ink, fontSize }]}
+            />
+          </View>
         </View>
       </CopyTarget>
       <IconButton
@@ -55,23 +65,4 @@ export const CodeRow = memo(function CodeRow({
       />
     </View>
   );
-});
-
-const styles = StyleSheet.create({
-  row: { ...ROW, borderTopWidth: 1 },
-  target: {
-    ...ROW,
-    flex: 1,
-    gap: GAP.x1,
-    minHeight: 48,
-    marginLeft: -GAP.x2,
-    paddingHorizontal: GAP.x2,
-    paddingVertical: GAP.x1,
-    borderRadius: ROUND.control,
-  },
-  roomy: { minHeight: 58 },
-  words: { ...ROW, flex: 1, flexWrap: 'wrap', columnGap: GAP.x3 },
-  name: { fontFamily: MONO, fontSize: 12, letterSpacing: 1 },
-  code: { fontFamily: MONO, flexGrow: 1, flexShrink: 1 },
-  more: { marginRight: -GAP.x3 },
 });

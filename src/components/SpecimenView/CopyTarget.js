@@ -1,12 +1,19 @@
 import { useRef } from 'react';
+import { copy, useCopying } from '../../stores/copying';
 import { Icon } from '../Icon';
 import { Tappable } from '../Tappable';
+import { COPY_ICON_SIZE } from './styles';
 
-/** A press ends this soon after the finger lifts; a later one is a screen reader's, with no finger. */
+/** A press follows its finger's lift within this time; a later one is a screen reader's, with no finger. */
 const LIFT_TO_PRESS_MS = 300;
 
+function CopyMark({ text, ink }) {
+  const isCopied = useCopying(({ copiedText }) => copiedText === text);
+  return <Icon name={isCopied ? 'checkmark' : 'copy-outline'} size={COPY_ICON_SIZE} color={ink} />;
+}
+
 /** Copies the text that it had when the finger came down, and shows a check mark once it has. */
-export function CopyTarget({ name, text, copy, isCopied, ink, children, ...props }) {
+export function CopyTarget({ name, text, ink, children, ...props }) {
   const touch = useRef(null);
 
   function onPressIn() {
@@ -25,6 +32,7 @@ export function CopyTarget({ name, text, copy, isCopied, ink, children, ...props
 
   return (
     <Tappable
+      repeats
       label={`Copy ${name} ${text}`}
       ink={ink}
       onPressIn={onPressIn}
@@ -33,7 +41,7 @@ export function CopyTarget({ name, text, copy, isCopied, ink, children, ...props
       {...props}
     >
       {children}
-      <Icon name={isCopied ? 'checkmark' : 'copy-outline'} size={20} color={ink} />
+      <CopyMark text={text} ink={ink} />
     </Tappable>
   );
 }

@@ -1,95 +1,71 @@
-import { StyleSheet, Text, View } from 'react-native';
-import { GAP, ROUND, ROW, THEME, TYPE } from '../../constants/tokens';
-import { setRowForm } from '../../stores/settings';
+import { Text, View } from 'react-native';
+import { THEME, TYPE } from '../../constants/tokens';
+import { copy } from '../../stores/copying';
+import { setRowForm, useSettings } from '../../stores/settings';
 import { CODES, allCodesText } from '../../utils/color/forms';
 import { Button, ButtonRow } from '../Button';
-import { Dialog } from '../Dialog';
-import { IconButton } from '../IconButton';
-import { CopyTarget } from './CopyTarget';
-import { ManualCopy } from './ManualCopy';
+import { Dialog, DialogBody } from '../Dialog';
+import { Icon } from '../Icon';
+import { Tappable } from '../Tappable';
+import { CodeText } from './CodeText';
+import { styles } from './styles';
 
-function FormRow({ code, form, color, isRowForm, copier }) {
-  const { use, write } = CODES[code].forms[form];
-  const text = write(color);
+function FormChoice({ text, use, isRowForm, ...props }) {
   return (
-    <View style={[styles.form, isRowForm && styles.rowForm]}>
-      <IconButton
-        testID={`use-${code}-${form}`}
-        role="radio"
-        aria-checked={isRowForm}
-        label={`Show ${text} in the row`}
-        icon={isRowForm ? 'radio-button-on' : 'radio-button-off'}
-        ink={isRowForm ? THEME.chosenText : THEME.secondary}
-        onPress={() => setRowForm(code, form)}
+    <Tappable
+      role="radio"
+      aria-checked={isRowForm}
+      label={`Copy ${text}, ${use}`}
+      style={[styles.form, isRowForm && styles.rowForm]}
+      {...props}
+    >
+      <Icon
+        name={isRowForm ? 'radio-button-on' : 'radio-button-off'}
+        color={isRowForm ? THEME.chosenText : THEME.secondary}
       />
-      <CopyTarget
-        testID={`form-${code}-${form}`}
-        name={CODES[code].label}
-        text={text}
-        copy={copier.copy}
-        isCopied={copier.copiedText === text}
-        style={styles.target}
-      >
-        <View style={styles.words}>
-          <Text style={TYPE.code}>{text}</Text>
-          <Text style={TYPE.caption}>{use}</Text>
-        </View>
-      </CopyTarget>
-    </View>
+      <View style={styles.words}>
+        <CodeText text={text} style={TYPE.code} />
+        <Text style={TYPE.caption}>{use}</Text>
+      </View>
+    </Tappable>
   );
 }
 
-/** Every form of one code, to copy now or to make the row's own. */
-export function FormsDialog({ code, color, forms, copier, onClose }) {
-  const copyAll = () => copier.copy('all', allCodesText(color, forms));
+/** Every form of one code. A tap copies a form, makes it the row's own and closes the list. */
+export function FormsDialog({ code, color, onClose }) {
+  const rowForms = useSettings(({ forms }) => forms);
+  const { label, forms } = CODES[code];
+
+  function choose(form) {
+    copy(label, forms[form].write(color));
+    setRowForm(code, form);
+    onClose();
+  }
+
+  function copyAll() {
+    copy('all', allCodesText(color, rowForms));
+    onClose();
+  }
+
   return (
-    <Dialog title={`${CODES[code].label} forms`} onClose={onClose}>
-      {() => (
-        <>
-          <Text style={TYPE.note}>
-            Tap a form to copy it. The circle picks the one that the row shows.
-          </Text>
-          <View style={styles.forms}>
-            {Object.keys(CODES[code].forms).map((form) => (
-              <FormRow
-                key={form}
-                code={code}
-                form={form}
-                color={color}
-                isRowForm={form === forms[code]}
-                copier={copier}
-              />
-            ))}
-          </View>
-          {copier.failedText && <ManualCopy text={copier.failedText} />}
-          <ButtonRow>
-            <Button testID="copy-all" title="Copy all" onPress={copyAll} />
-            <Button testID="done" kind="filled" title="Done" onPress={onClose} />
-          </ButtonRow>
-        </>
-      )}
+    <Dialog title={`${label} forms`} onClose={onClose}>
+      <DialogBody>
+        <Text style={TYPE.note}>Tap a form to copy it. The row keeps it.</Text>
+        {Object.entries(forms).map(([form, { use, write }]) => (
+          <FormChoice
+            key={form}
+            testID={`form-${code}-${form}`}
+            text={write(color)}
+            use={use}
+            isRowForm={form === rowForms[code]}
+            onPress={() => choose(form)}
+          />
+        ))}
+      </DialogBody>
+      <ButtonRow>
+        <Button testID="cancel" title="Cancel" onPress={onClose} />
+        <Button testID="copy-all" title="Copy all" onPress={copyAll} />
+      </ButtonRow>
     </Dialog>
   );
 }
-
-const styles = StyleSheet.create({
-  forms: { gap: GAP.x2 },
-  form: {
-    ...ROW,
-    overflow: 'hidden',
-    borderWidth: 1,
-    borderColor: THEME.hairline,
-    borderRadius: ROUND.control,
-  },
-  rowForm: { borderColor: THEME.chosenText, backgroundColor: THEME.chosen },
-  target: {
-    ...ROW,
-    flex: 1,
-    gap: GAP.x2,
-    padding: GAP.x2,
-    paddingLeft: GAP.x1,
-    paddingRight: GAP.x3,
-    outlineOffset: -2,
-  },
-  words: { flex: 1 },
-});

@@ -1,54 +1,40 @@
 import { useIsFocused } from '@react-navigation/native';
 import { StatusBar } from 'expo-status-bar';
-import { useMemo, useState } from 'react';
-import { Pressable, ScrollView, StyleSheet, Text, View, useWindowDimensions } from 'react-native';
+import { useCallback, useMemo, useState } from 'react';
+import { ScrollView, Text, View, useWindowDimensions } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { INKS } from '../../constants/tokens';
-import { useCopy } from '../../hooks/useCopy';
-import { useSettings } from '../../stores/settings';
+import { SPOKEN_ON_WEB } from '../../services/speech';
 import { contrastOf } from '../../utils/color/contrast';
-import { CODE_IDS, codeText } from '../../utils/color/forms';
+import { CODE_IDS } from '../../utils/color/forms';
 import { colorOfHex } from '../../utils/color/specimen';
+import { ManualCopy } from '../ManualCopy';
+import { Tappable, UNCHANGED } from '../Tappable';
 import { CodeRow } from './CodeRow';
 import { ContrastBlock } from './ContrastBlock';
+import { CopyTarget } from './CopyTarget';
 import { FormsDialog } from './FormsDialog';
-import { ManualCopy } from './ManualCopy';
+import { GradesDialog } from './GradesDialog';
 import { styles } from './styles';
 
 const ROOMY = { width: 360, height: 700 };
 
 /**
  * A color edge to edge with its name, codes and contrast. `toolbar(ink)` and `footer(ink)` render
- * the screen's own controls. With `onSwatchPress`, all above the codes is one button.
+ * the screen's own controls. With `onSwatchPress`, all above the name is one button.
  */
 export function SpecimenView({ hex, toolbar, footer, hint, onSwatchPress }) {
   const color = useMemo(() => colorOfHex(hex), [hex]);
   const readout = useMemo(() => contrastOf(color), [color]);
   const ink = INKS[readout.ink];
-  const forms = useSettings((settings) => settings.forms);
-  const copier = useCopy(hex);
   const [openCode, setOpenCode] = useState(null);
+  const [isExplaining, setIsExplaining] = useState(false);
+  const explain = useCallback(() => setIsExplaining(true), []);
   const insets = useSafeAreaInsets();
   const isFocused = useIsFocused();
   const { width, height } = useWindowDimensions();
   const isRoomy = width >= ROOMY.width && height >= ROOMY.height;
   const fill = { backgroundColor: hex };
-
-  function renderRow(code) {
-    const text = codeText(color, code, forms[code]);
-    return (
-      <CodeRow
-        key={code}
-        code={code}
-        text={text}
-        ink={ink}
-        isRoomy={isRoomy}
-        copy={copier.copy}
-        isCopied={copier.copiedText === text}
-        onOpenForms={setOpenCode}
-      />
-    );
-  }
 
   return (
     <View style={[styles.screen, fill]}>
@@ -59,54 +45,64 @@ export function SpecimenView({ hex, toolbar, footer, hint, onSwatchPress }) {
         contentContainerStyle={styles.content}
       >
         {onSwatchPress ? (
-          <Pressable
+          <Tappable
             testID="swatch"
-            role="button"
-            aria-label={`${color.name}. New color`}
+            repeats
+            label="New color"
             onPress={onSwatchPress}
-            style={[StyleSheet.absoluteFill, styles.swatch, fill]}
+            pressedStyle={UNCHANGED}
+            style={[styles.swatch, fill]}
           />
         ) : (
-          <View testID="swatch" style={[StyleSheet.absoluteFill, fill]} />
+          <View testID="swatch" style={[styles.swatch, fill]} />
         )}
         <View style={styles.toolbar}>{toolbar(ink)}</View>
         <View style={styles.field}>
           {hint && <Text style={[styles.hint, { color: ink }]}>{hint}</Text>}
         </View>
-        {copier.failedText && !openCode && (
-          <View collapsable={false} style={styles.column}>
-            <ManualCopy text={copier.failedText} />
-          </View>
-        )}
-        <View style={[styles.column, styles.passive]}>
-          <Text
-            testID="color-name"
-            role="heading"
-            aria-live="polite"
-            maxFontSizeMultiplier={1.3}
-            style={[styles.name, isRoomy && styles.roomyName, { color: ink }]}
-          >
-            {color.name}
-          </Text>
-        </View>
+        <ManualCopy subject={hex} style={styles.column} />
         {/* A real view across the whole width, so that a tap beside a row cannot reach the swatch. */}
         <View collapsable={false}>
           <View style={styles.column}>
-            {CODE_IDS.map(renderRow)}
-            <ContrastBlock hex={hex} readout={readout} ink={ink} isRoomy={isRoomy} />
+            <CopyTarget
+              testID="copy-name"
+              name="name"
+              text={color.name}
+              ink={ink}
+              style={styles.nameTarget}
+            >
+              <Text
+                testID="color-name"
+                maxFontSizeMultiplier={1.3}
+                style={[styles.name, isRoomy && styles.roomyName, { color: ink }]}
+                {...SPOKEN_ON_WEB}
+              >
+                {color.name}
+              </Text>
+            </CopyTarget>
+            {CODE_IDS.map((code) => (
+              <CodeRow
+                key={code}
+                code={code}
+                color={color}
+                ink={ink}
+                isRoomy={isRoomy}
+                onOpenForms={setOpenCode}
+              />
+            ))}
+            <ContrastBlock
+              hex={hex}
+              readout={readout}
+              ink={ink}
+              isRoomy={isRoomy}
+              onPress={explain}
+            />
             {footer && <View style={{ paddingBottom: insets.bottom }}>{footer(ink)}</View>}
           </View>
         </View>
       </ScrollView>
-      {openCode && (
-        <FormsDialog
-          code={openCode}
-          color={color}
-          forms={forms}
-          copier={copier}
-          onClose={() => setOpenCode(null)}
-        />
-      )}
+      {openCode && <FormsDialog code={openCode} color={color} onClose={() => setOpenCode(null)} />}
+      {isExplaining && <GradesDialog onClose={() => setIsExplaining(false)} />}
     </View>
   );
 }

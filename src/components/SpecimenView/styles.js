@@ -1,17 +1,45 @@
 import { StyleSheet } from 'react-native';
-import { COLUMN, GAP, ROW } from '../../constants/tokens';
+import {
+  COLUMN,
+  GAP,
+  HEADER_HEIGHT,
+  MONO,
+  ROUND,
+  ROW,
+  TARGET,
+  THEME,
+} from '../../constants/tokens';
+
+export const COPY_ICON_SIZE = 20;
+export const LABEL_WIDTH = 36;
+
+/** The ⋯ button reaches this far into the margin, and the name leaves as much room as it takes. */
+const MORE_OVERHANG = GAP.x3;
+const MORE_WIDTH = TARGET - MORE_OVERHANG;
+
+/** All of a row's width but its label and code: margins, the copy icon with its gaps, and ⋯. */
+export const ROW_TRIMMINGS = 2 * GAP.x4 + GAP.x1 + COPY_ICON_SIZE + GAP.x2 + MORE_WIDTH;
+
+const COPY_TARGET = {
+  ...ROW,
+  gap: GAP.x1,
+  marginLeft: -GAP.x2,
+  paddingHorizontal: GAP.x2,
+  paddingVertical: GAP.x1,
+  borderRadius: ROUND.control,
+};
 
 export const styles = StyleSheet.create({
   screen: { flex: 1 },
   content: { flexGrow: 1 },
-  swatch: { outlineOffset: -4 },
+  swatch: { ...StyleSheet.absoluteFill, outlineOffset: -4 },
   column: { ...COLUMN, paddingHorizontal: GAP.x4 },
-  passive: { pointerEvents: 'none' },
   toolbar: {
     ...COLUMN,
     ...ROW,
     justifyContent: 'space-between',
-    padding: GAP.x2,
+    minHeight: HEADER_HEIGHT,
+    paddingHorizontal: GAP.x2,
     pointerEvents: 'box-none',
   },
   field: {
@@ -22,12 +50,49 @@ export const styles = StyleSheet.create({
     pointerEvents: 'none',
   },
   hint: { fontSize: 16, textAlign: 'center', userSelect: 'none' },
-  name: {
-    fontSize: 32,
-    fontWeight: '700',
-    letterSpacing: -0.5,
-    paddingBottom: GAP.x3,
-    userSelect: 'none',
+
+  nameTarget: { ...COPY_TARGET, marginBottom: GAP.x2, paddingRight: GAP.x2 + MORE_WIDTH },
+  name: { flex: 1, fontSize: 28, fontWeight: '700', letterSpacing: -0.5 },
+  roomyName: { fontSize: 36, letterSpacing: -1 },
+
+  row: { ...ROW, borderTopWidth: 1 },
+  rowTarget: { ...COPY_TARGET, flex: 1, minHeight: 48 },
+  roomyRow: { minHeight: 58 },
+  sideBySide: { ...ROW, flex: 1 },
+  stacked: { flex: 1 },
+  rowLabel: { flexShrink: 0, fontFamily: MONO, fontSize: 12, letterSpacing: 1 },
+  codeBox: { flexShrink: 1, justifyContent: 'center' },
+  code: { fontFamily: MONO },
+  parts: { flexDirection: 'row', flexWrap: 'wrap' },
+  more: { marginRight: -MORE_OVERHANG },
+
+  contrast: { gap: GAP.x2, paddingVertical: GAP.x3, borderTopWidth: 1 },
+  roomyContrast: { gap: GAP.x3, paddingTop: GAP.x4, paddingBottom: GAP.x6 },
+  contrastLine: { ...ROW, gap: GAP.x2 },
+  sample: {
+    width: 30,
+    height: 26,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: ROUND.control,
+    borderWidth: 1,
   },
-  roomyName: { fontSize: 42, letterSpacing: -1, paddingBottom: GAP.x4 },
+  contrastWords: { ...ROW, flex: 1, flexWrap: 'wrap', columnGap: GAP.x1 },
+  against: { fontSize: 14, minWidth: 58 },
+  ratio: { fontFamily: MONO, fontSize: 15, flexGrow: 1 },
+  grade: { fontSize: 14, fontWeight: '700' },
+
+  words: { flex: 1 },
+  form: {
+    ...ROW,
+    gap: GAP.x3,
+    paddingHorizontal: GAP.x3,
+    paddingVertical: GAP.x2,
+    borderWidth: 1,
+    borderColor: THEME.hairline,
+    borderRadius: ROUND.control,
+    outlineOffset: -2,
+  },
+  rowForm: { borderColor: THEME.chosenText, backgroundColor: THEME.chosen },
+  gradeHelp: { flexDirection: 'row', gap: GAP.x3, paddingTop: GAP.x1 },
 });

@@ -1,19 +1,19 @@
-import { ConfirmDialog } from '../../components/ConfirmDialog';
+import { RemoveColorsDialog } from '../../components/RemoveColorsDialog';
 import { SpecimenView } from '../../components/SpecimenView';
 import { Toolbar } from './components/Toolbar';
 import { useGenerate } from './useGenerate';
 
 export function GenerateScreen() {
-  const { specimen, isFirstColor, next, toggleSaved, question } = useGenerate();
+  const { hex, isFirstColor, next, toggleSaved, hexInQuestion, dropQuestion } = useGenerate();
   return (
     <>
       <SpecimenView
-        hex={specimen.hex}
+        hex={hex}
         hint={isFirstColor ? 'Tap for a new color' : null}
         onSwatchPress={next}
-        toolbar={(ink) => <Toolbar hex={specimen.hex} ink={ink} onStar={toggleSaved} />}
+        toolbar={(ink) => <Toolbar ink={ink} onStar={toggleSaved} />}
       />
-      {question && <ConfirmDialog {...question} />}
+      {hexInQuestion && <RemoveColorsDialog hexes={[hexInQuestion]} onClose={dropQuestion} />}
     </>
   );
 }

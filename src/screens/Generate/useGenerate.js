@@ -1,25 +1,53 @@
-import { useCallback } from 'react';
-import { useColorRemoval } from '../../hooks/useColorRemoval';
-import { saveColor, useArchive } from '../../stores/archive';
+import { useCallback, useEffect, useRef, useState } from 'react';
+import { offerUndo, withdrawUndo } from '../../services/notices';
+import { speak } from '../../services/speech';
+import {
+  deleteColors,
+  palettesHolding,
+  restoreColor,
+  saveColor,
+  useArchive,
+} from '../../stores/archive';
 import { currentSpecimen, generate, useGenerator } from '../../stores/generator';
 import { vibrateIfAllowed } from '../../stores/settings';
+import { colorOfHex } from '../../utils/color/specimen';
 
 function next() {
   generate();
   vibrateIfAllowed('tap');
 }
 
+/** Says each color after the first, however it came: by a tap, Back, a new mode or a link. */
+function useSpokenColor(specimen) {
+  const shown = useRef(specimen);
+  useEffect(() => {
+    if (shown.current !== specimen) speak(`${colorOfHex(specimen.hex).name}, ${specimen.hex}`);
+    shown.current = specimen;
+  }, [specimen]);
+}
+
 export function useGenerate() {
   const specimen = useGenerator(currentSpecimen);
   const isFirstColor = useGenerator(({ history }) => history.length === 1);
-  const { remove, question } = useColorRemoval();
+  /** A color that a palette holds is removed only after a question. */
+  const [hexInQuestion, setHexInQuestion] = useState(null);
+  useSpokenColor(specimen);
 
   const toggleSaved = useCallback(() => {
     const current = currentSpecimen(useGenerator.getState());
-    if (useArchive.getState().colors.byHex.has(current.hex)) remove(current.hex);
-    else saveColor(current);
+    const saved = useArchive.getState().colors.byHex.get(current.hex);
     vibrateIfAllowed('tap');
-  }, [remove]);
+    if (!saved) {
+      withdrawUndo();
+      saveColor(current);
+    } else if (palettesHolding([saved.hex]).length) {
+      setHexInQuestion(saved.hex);
+    } else {
+      deleteColors([saved.hex]);
+      offerUndo(`Removed ${saved.hex}`, () => restoreColor(saved));
+    }
+  }, []);
 
-  return { specimen, isFirstColor, next, toggleSaved, question };
+  const dropQuestion = () => setHexInQuestion(null);
+  return { hex: specimen.hex, isFirstColor, next, toggleSaved, hexInQuestion, dropQuestion };
 }

@@ -1,11 +1,12 @@
-import { StyleSheet, Text, View } from 'react-native';
+import { Text, View } from 'react-native';
 import { Group } from '../../components/Group';
 import { Page, PageBody } from '../../components/Page';
-import { CARD, GAP, ROW, TYPE } from '../../constants/tokens';
+import { TYPE } from '../../constants/tokens';
 import { useModeSamples } from '../../hooks/useModeSamples';
 import { ruleOf } from '../../utils/color/modeRule';
 import { MODES } from '../../utils/color/modes';
 import { colorOfHex } from '../../utils/color/specimen';
+import { styles } from './styles';
 
 export function ModeInfoScreen({ route }) {
   const { mode } = route.params;
@@ -37,23 +38,9 @@ export function ModeInfoScreen({ route }) {
         </Group>
         <Text style={TYPE.note}>
           Every color is kept as whole RGB values. HEX is those three numbers in base 16, and HSL is
-          worked out from them, so all three codes agree.
+          worked out from them, with a decimal where whole numbers would give another color.
         </Text>
       </PageBody>
     </Page>
   );
 }
-
-const styles = StyleSheet.create({
-  samples: { ...CARD, flexDirection: 'row', overflow: 'hidden' },
-  sample: { flex: 1, height: 132 },
-  range: {
-    ...ROW,
-    flexWrap: 'wrap',
-    justifyContent: 'space-between',
-    columnGap: GAP.x4,
-    paddingHorizontal: GAP.x4,
-    paddingVertical: GAP.x3,
-  },
-  value: { ...TYPE.code, flexShrink: 1 },
-});

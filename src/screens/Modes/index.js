@@ -1,14 +1,15 @@
-import { StyleSheet, Text, View } from 'react-native';
+import { Text, View } from 'react-native';
 import { ColorDots } from '../../components/ColorDots';
 import { Group } from '../../components/Group';
 import { IconButton } from '../../components/IconButton';
 import { Page, PageBody } from '../../components/Page';
 import { Tappable } from '../../components/Tappable';
 import { ROUTES } from '../../config/routes';
-import { GAP, ROW, THEME, TYPE } from '../../constants/tokens';
+import { ROW, THEME, TYPE } from '../../constants/tokens';
 import { useModeSamples } from '../../hooks/useModeSamples';
-import { setMode, useGenerator } from '../../stores/generator';
+import { chooseMode, useGenerator } from '../../stores/generator';
 import { MODES, MODE_IDS } from '../../utils/color/modes';
+import { styles } from './styles';
 
 function ModeRow({ mode, navigation }) {
   const { label, summary } = MODES[mode];
@@ -16,7 +17,7 @@ function ModeRow({ mode, navigation }) {
   const samples = useModeSamples(mode);
 
   function choose() {
-    setMode(mode);
+    chooseMode(mode);
     navigation.goBack();
   }
 
@@ -60,19 +61,3 @@ export function ModesScreen({ navigation }) {
     </Page>
   );
 }
-
-const styles = StyleSheet.create({
-  chosen: { backgroundColor: THEME.chosen },
-  chosenText: { color: THEME.chosenText },
-  choice: {
-    ...ROW,
-    flex: 1,
-    gap: GAP.x1,
-    minHeight: 58,
-    paddingLeft: GAP.x4,
-    paddingRight: GAP.x1,
-    paddingVertical: GAP.x2,
-    outlineOffset: -2,
-  },
-  words: { flex: 1 },
-});

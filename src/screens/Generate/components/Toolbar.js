@@ -1,31 +1,48 @@
 import { useNavigation } from '@react-navigation/native';
 import { memo } from 'react';
-import { StyleSheet, Text, View } from 'react-native';
+import { Text, View } from 'react-native';
 import { Icon } from '../../../components/Icon';
 import { IconButton } from '../../../components/IconButton';
 import { Tappable } from '../../../components/Tappable';
 import { ROUTES } from '../../../config/routes';
-import { GAP, ROUND, ROW, TYPE } from '../../../constants/tokens';
+import { TYPE } from '../../../constants/tokens';
 import { useArchive } from '../../../stores/archive';
-import { stepBack, useGenerator } from '../../../stores/generator';
+import { currentSpecimen, stepBy, useGenerator } from '../../../stores/generator';
 import { MODES } from '../../../utils/color/modes';
+import { styles } from '../styles';
 
-const BackButton = memo(function BackButton({ ink }) {
-  const canGoBack = useGenerator(({ currentIndex }) => currentIndex > 0);
+function HistoryArrows({ ink }) {
+  const hasOlder = useGenerator(({ currentIndex }) => currentIndex > 0);
+  const hasNewer = useGenerator(({ history, currentIndex }) => currentIndex < history.length - 1);
   return (
-    <IconButton
-      testID="back"
-      icon="arrow-back"
-      size={24}
-      ink={ink}
-      label="Previous color"
-      disabled={!canGoBack}
-      onPress={stepBack}
-    />
+    // A real view, so that one tap too many on an arrow cannot reach the swatch.
+    <View collapsable={false} style={styles.side}>
+      <IconButton
+        testID="back"
+        repeats
+        icon="arrow-back"
+        size={24}
+        ink={ink}
+        label="Previous color"
+        disabled={!hasOlder}
+        onPress={() => stepBy(-1)}
+      />
+      {hasNewer && (
+        <IconButton
+          testID="forward"
+          repeats
+          icon="arrow-forward"
+          size={24}
+          ink={ink}
+          label="Next color"
+          onPress={() => stepBy(1)}
+        />
+      )}
+    </View>
   );
-});
+}
 
-const ModeChip = memo(function ModeChip({ ink }) {
+function ModeChip({ ink }) {
   const navigation = useNavigation();
   const { label } = MODES[useGenerator(({ mode }) => mode)];
   return (
@@ -36,42 +53,40 @@ const ModeChip = memo(function ModeChip({ ink }) {
       onPress={() => navigation.navigate(ROUTES.modes)}
       style={[styles.chip, { borderColor: ink }]}
     >
-      <Text style={[TYPE.strong, { color: ink }]}>{label}</Text>
+      <Text maxFontSizeMultiplier={1.3} style={[TYPE.strong, { color: ink }]}>
+        {label}
+      </Text>
       <Icon name="chevron-down" size={16} color={ink} />
     </Tappable>
   );
-});
+}
 
-export function Toolbar({ hex, ink, onStar }) {
+function Star({ ink, onPress }) {
+  const { hex } = useGenerator(currentSpecimen);
   const isSaved = useArchive(({ colors }) => colors.byHex.has(hex));
   return (
-    <>
-      {/* On web a disabled button lets taps through, which here would reach the swatch. */}
-      <View>
-        <BackButton ink={ink} />
-      </View>
-      <ModeChip ink={ink} />
+    <View collapsable={false} style={[styles.side, styles.end]}>
       <IconButton
         testID="star"
+        repeats
         role="switch"
         aria-checked={isSaved}
         icon={isSaved ? 'star' : 'star-outline'}
         size={24}
         ink={ink}
         label="Save color"
-        onPress={onStar}
+        onPress={onPress}
       />
-    </>
+    </View>
   );
 }
 
-const styles = StyleSheet.create({
-  chip: {
-    ...ROW,
-    gap: GAP.x1,
-    paddingLeft: GAP.x4,
-    paddingRight: GAP.x3,
-    borderWidth: 1,
-    borderRadius: ROUND.pill,
-  },
+export const Toolbar = memo(function Toolbar({ ink, onStar }) {
+  return (
+    <>
+      <HistoryArrows ink={ink} />
+      <ModeChip ink={ink} />
+      <Star ink={ink} onPress={onStar} />
+    </>
+  );
 });
