@@ -34,6 +34,23 @@ module.exports = defineConfig([
     rules: { 'import/no-restricted-paths': ['error', { zones }] },
   },
   {
+    files: ['src/**'],
+    rules: {
+      'no-restricted-syntax': [
+        'error',
+        {
+          selector:
+            'JSXOpeningElement[name.name=/^(Switch|ActivityIndicator)$/] > JSXAttribute[name.name=/^aria-/]',
+          message: 'A phone drops aria-* props here. Put them on a View around it.',
+        },
+        {
+          selector: 'JSXAttribute[name.name="aria-live"]',
+          message: 'iOS has no live regions. Use services/speech.js.',
+        },
+      ],
+    },
+  },
+  {
     files: ['src/utils/**', 'src/constants/**'],
     ignores: ['**/*.test.js'],
     rules: {

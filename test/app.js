@@ -21,7 +21,15 @@ export async function startApp(entries = {}, { url = null, isRelease = false } =
   const { act, cleanup, fireEvent, render } = require('@testing-library/react-native/pure');
   // Loading the testing library resets the fake clock.
   jest.setSystemTime(now);
-  const { AccessibilityInfo, AppState, Linking } = require('react-native');
+  const {
+    AccessibilityInfo,
+    AppState,
+    BackHandler,
+    DeviceEventEmitter,
+    Linking,
+    StatusBar,
+    View,
+  } = require('react-native');
   Linking.getInitialURL.mockResolvedValue(url);
   // The purchase service is chosen as its module loads; React's test tools need development mode.
   require('expo');
@@ -33,7 +41,8 @@ export async function startApp(entries = {}, { url = null, isRelease = false } =
   const { createElement } = require('react');
 
   const wait = (ms = 1) => act(() => jest.advanceTimersByTimeAsync(ms));
-  const view = render(createElement(App));
+  const activity = () => createElement(View, null, createElement(App, { key: Date.now() }));
+  const view = render(activity());
   const send = async (source, payload) => {
     await act(async () => source.addEventListener.mock.calls.forEach(([, hear]) => hear(payload)));
     await wait();
@@ -52,12 +61,33 @@ export async function startApp(entries = {}, { url = null, isRelease = false } =
     text: (id) => textOf(get(id)).replace(/[\uE000-\uF8FF]/g, ''),
     async tap(...targets) {
       for (const target of targets) {
-        fireEvent.press(typeof target === 'string' ? get(target) : target);
+        let control = typeof target === 'string' ? get(target) : target;
+        while (control && !control.props.onPress) control = control.parent;
+        // The testing library lets such a tap pass in silence, and the test would prove nothing.
+        if (!control || control.props.disabled) throw new Error(`${target} takes no tap.`);
+        fireEvent.press(control);
         await wait();
       }
     },
     spoken: () => AccessibilityInfo.announceForAccessibility.mock.calls.flat(),
     openLink: (link) => send(Linking, { url: link }),
+    statusBar: () => view.UNSAFE_getAllByType(StatusBar).at(-1).props.barStyle,
+    async hardwareBack() {
+      const exit = jest
+        .spyOn(BackHandler, 'exitApp')
+        .mockImplementation(() => {})
+        .mockClear();
+      await act(async () => DeviceEventEmitter.emit('hardwareBackPress'));
+      await wait();
+      return exit.mock.calls.length ? 'left the app' : 'stayed';
+    },
+    /** As in a new Android activity: the JavaScript lives on, and the app mounts afresh. */
+    async mountAgain(launchUrl) {
+      Linking.getInitialURL.mockResolvedValue(launchUrl);
+      view.rerender(activity());
+      await wait();
+      await wait(50);
+    },
     foreground: () => send(AppState, 'active'),
     async stop() {
       running = null;

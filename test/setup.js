@@ -14,6 +14,7 @@ beforeEach(() => {
   globalThis.device = {
     os: OS,
     isExpoGo: false,
+    dialogMs: 0,
     disk: createDisk(),
     clipboard: createClipboard(),
     iap: createIap(OS),

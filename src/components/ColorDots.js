@@ -22,7 +22,8 @@ const styles = StyleSheet.create({
     height: SIZE,
     marginLeft: -OVERLAP,
     borderRadius: SIZE / 2,
-    borderWidth: 2,
-    borderColor: THEME.card,
+    // The outline keeps a white dot visible on a card.
+    borderWidth: 1,
+    borderColor: THEME.outline,
   },
 });

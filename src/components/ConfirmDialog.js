@@ -1,25 +1,23 @@
 import { Text } from 'react-native';
 import { TYPE } from '../constants/tokens';
 import { Button, ButtonRow } from './Button';
-import { Dialog } from './Dialog';
+import { Dialog, DialogBody, closeDialogThen } from './Dialog';
 
 export function ConfirmDialog({ title, message, action, onConfirm, onClose }) {
   return (
     <Dialog title={title} onClose={onClose}>
-      {(closeThen) => (
-        <>
-          <Text style={TYPE.body}>{message}</Text>
-          <ButtonRow>
-            <Button testID="cancel" title="Cancel" onPress={onClose} />
-            <Button
-              testID="confirm"
-              kind="filled"
-              title={action}
-              onPress={() => closeThen(onConfirm)}
-            />
-          </ButtonRow>
-        </>
-      )}
+      <DialogBody>
+        <Text style={TYPE.body}>{message}</Text>
+      </DialogBody>
+      <ButtonRow>
+        <Button testID="cancel" title="Cancel" onPress={onClose} />
+        <Button
+          testID="confirm"
+          kind="danger"
+          title={action}
+          onPress={() => closeDialogThen(onConfirm)}
+        />
+      </ButtonRow>
     </Dialog>
   );
 }

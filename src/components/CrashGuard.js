@@ -1,4 +1,5 @@
 import { Component } from 'react';
+import { logFailure } from '../services/log';
 import { Button } from './Button';
 import { Prompt } from './Prompt';
 
@@ -8,6 +9,10 @@ export class CrashGuard extends Component {
 
   static getDerivedStateFromError() {
     return { hasCrashed: true };
+  }
+
+  componentDidCatch(error, { componentStack }) {
+    logFailure('Drawing a screen', `${error?.stack ?? error}${componentStack}`);
   }
 
   render() {

@@ -2,7 +2,7 @@ import { fireEvent, render } from '@testing-library/react-native';
 import { Text } from 'react-native';
 import { CrashGuard } from './CrashGuard';
 
-test('a crash while rendering offers a retry that brings the screen back', () => {
+test('a crash while rendering is logged, and offers a retry that brings the screen back', () => {
   jest.spyOn(console, 'error').mockImplementation(() => {});
   let isBroken = true;
   function Screen() {
@@ -14,6 +14,7 @@ test('a crash while rendering offers a retry that brings the screen back', () =>
       <Screen />
     </CrashGuard>,
   );
+  expect(device.log).toEqual([expect.stringMatching(/Error: Broken[^]*at Screen/)]);
   isBroken = false;
   fireEvent.press(view.getByRole('button', { name: 'Try again' }));
   expect(view.getByText('Working')).toBeTruthy();

@@ -1,9 +1,8 @@
-import { useState } from 'react';
+import { useEffect, useState } from 'react';
 import {
   KeyboardAvoidingView,
   Modal,
   Platform,
-  Pressable,
   ScrollView,
   StyleSheet,
   Text,
@@ -11,61 +10,85 @@ import {
 } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { COLUMN, GAP, ROUND, THEME, TYPE } from '../constants/tokens';
-import { ToastHost } from './ToastHost';
+import { ModalLayer } from './ModalLayer';
+import { Tappable, UNCHANGED } from './Tappable';
 
-/**
- * A dialog, open while it is mounted. `children(closeThen)` renders its content, and
- * `closeThen(next)` closes it and then runs `next`: iOS cannot change screens under an open one.
- */
-export function Dialog({ title, onClose, closesOutside = true, children }) {
-  const insets = useSafeAreaInsets();
+let closeOpenDialog = null;
+
+/** Closes the open dialog, if any, and then runs `next`: iOS cannot change screens under one. */
+export const closeDialogThen = (next) => (closeOpenDialog ? closeOpenDialog(next) : next());
+
+function Card({ title, onClose, children }) {
+  const { top, bottom } = useSafeAreaInsets();
+  return (
+    <View
+      onAccessibilityEscape={onClose}
+      style={[styles.card, { marginTop: top + GAP.x4, marginBottom: bottom + GAP.x4 }]}
+    >
+      <Text role="heading" maxFontSizeMultiplier={1.5} style={TYPE.header}>
+        {title}
+      </Text>
+      {children}
+    </View>
+  );
+}
+
+/** The part of a dialog that scrolls, between its title and its buttons. */
+export const DialogBody = ({ children }) => (
+  <ScrollView tabIndex={0} keyboardShouldPersistTaps="handled" contentContainerStyle={styles.body}>
+    {children}
+  </ScrollView>
+);
+
+/** A dialog, open while it is mounted. `onShow` is called once it can take the keyboard. */
+export function Dialog({ title, onShow, onClose, closesOutside = true, children }) {
+  const [isShown, setIsShown] = useState(false);
   const [afterDismiss, setAfterDismiss] = useState(null);
 
-  function closeThen(next) {
-    const finish = () => {
-      onClose();
-      next();
+  useEffect(() => {
+    closeOpenDialog = (next) => {
+      const finish = () => {
+        onClose();
+        next();
+      };
+      if (Platform.OS === 'ios') setAfterDismiss(() => finish);
+      else finish();
     };
-    if (Platform.OS === 'ios') setAfterDismiss(() => finish);
-    else finish();
-  }
+    return () => (closeOpenDialog = null);
+  }, [onClose]);
 
   return (
     <Modal
       transparent
       statusBarTranslucent
       navigationBarTranslucent
+      animationType="fade"
       aria-label={title}
-      visible={!afterDismiss}
+      // iOS ignores a dismissal that comes while it is still presenting.
+      visible={!(afterDismiss && isShown)}
+      onShow={() => {
+        setIsShown(true);
+        onShow?.();
+      }}
       onDismiss={afterDismiss ?? undefined}
       onRequestClose={onClose}
     >
-      <KeyboardAvoidingView behavior="padding" style={styles.scrim}>
-        <View
-          onAccessibilityEscape={onClose}
-          style={[
-            styles.card,
-            { marginTop: insets.top + GAP.x4, marginBottom: insets.bottom + GAP.x4 },
-          ]}
-        >
-          <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
-            <Text role="heading" style={TYPE.header}>
-              {title}
-            </Text>
-            {children(closeThen)}
-          </ScrollView>
-        </View>
-        {closesOutside && (
-          <Pressable
-            testID="outside-dialog"
-            role="button"
-            aria-label="Close"
-            onPress={onClose}
-            style={StyleSheet.absoluteFill}
-          />
-        )}
-      </KeyboardAvoidingView>
-      <ToastHost />
+      <ModalLayer>
+        <KeyboardAvoidingView behavior="padding" style={styles.scrim}>
+          <Card title={title} onClose={onClose}>
+            {children}
+          </Card>
+          {closesOutside && (
+            <Tappable
+              testID="outside-dialog"
+              label="Close"
+              onPress={onClose}
+              pressedStyle={UNCHANGED}
+              style={StyleSheet.absoluteFill}
+            />
+          )}
+        </KeyboardAvoidingView>
+      </ModalLayer>
     </Modal>
   );
 }
@@ -81,9 +104,10 @@ const styles = StyleSheet.create({
     ...COLUMN,
     flexShrink: 1,
     zIndex: 1,
-    overflow: 'hidden',
+    gap: GAP.x3,
+    padding: GAP.x4,
     borderRadius: ROUND.dialog,
     backgroundColor: THEME.card,
   },
-  content: { padding: GAP.x4, gap: GAP.x3 },
+  body: { gap: GAP.x2 },
 });

@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { ScrollView, StyleSheet, Text, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { COLUMN, GAP, ROW, THEME, TYPE } from '../constants/tokens';
+import { COLUMN, GAP, HEADER_HEIGHT, ROW, THEME, TYPE } from '../constants/tokens';
 import { IconButton } from './IconButton';
 
 export function CloseButton(props) {
@@ -59,8 +59,14 @@ export const BODY = { ...COLUMN, flexGrow: 1, padding: GAP.x4, gap: GAP.x3 };
 const styles = StyleSheet.create({
   page: { flex: 1, backgroundColor: THEME.page },
   header: { backgroundColor: THEME.card, borderBottomWidth: 1, borderColor: THEME.hairline },
-  headerRow: { ...COLUMN, ...ROW, minHeight: 56, paddingLeft: GAP.x4, paddingRight: GAP.x2 },
-  title: { flex: 1, paddingVertical: GAP.x2 },
+  headerRow: {
+    ...COLUMN,
+    ...ROW,
+    minHeight: HEADER_HEIGHT,
+    paddingLeft: GAP.x4,
+    paddingRight: GAP.x2,
+  },
+  title: { flex: 1, minWidth: 0, paddingVertical: GAP.x2 },
   footer: { backgroundColor: THEME.card, borderTopWidth: 1, borderColor: THEME.hairline },
   footerContent: {
     ...COLUMN,

@@ -1,48 +1,57 @@
-import { useState } from 'react';
-import { StyleSheet, Text, TextInput } from 'react-native';
+import { useRef, useState } from 'react';
+import { Platform, StyleSheet, Text, TextInput } from 'react-native';
 import { PALETTE_NAME_MAX } from '../constants/limits';
 import { GAP, ROUND, TARGET, THEME, TYPE } from '../constants/tokens';
+import { nameProblem } from '../utils/palette';
 import { Button, ButtonRow } from './Button';
+import { Dialog, DialogBody, closeDialogThen } from './Dialog';
 import { ProblemText } from './ProblemText';
 
-/** Asks for a palette's name. `onSubmit(name)` returns a problem to show, or null. */
-export function PaletteNameForm({ initialName = '', action, onSubmit, onDone, onCancel }) {
+/** Asks for a palette's name. Once it is a good one, closes and calls `onSubmit(name)`. */
+export function PaletteNameDialog({ title, initialName = '', action, onSubmit, onClose }) {
+  const input = useRef(null);
   const [name, setName] = useState(initialName);
   const [problem, setProblem] = useState(null);
-  const [isDone, setIsDone] = useState(false);
 
   function submit() {
-    if (isDone) return;
-    const refusal = onSubmit(name);
+    const refusal = nameProblem(name);
     setProblem(refusal);
-    if (refusal) return;
-    setIsDone(true);
-    onDone();
+    if (!refusal) closeDialogThen(() => onSubmit(name));
   }
 
   return (
-    <>
-      <Text style={TYPE.note}>Name, up to {PALETTE_NAME_MAX} characters</Text>
-      <TextInput
-        testID="palette-name"
-        aria-label="Palette name"
-        aria-invalid={problem !== null}
-        autoFocus
-        autoComplete="off"
-        autoCorrect={false}
-        returnKeyType="done"
-        submitBehavior="submit"
-        value={name}
-        onChangeText={setName}
-        onSubmitEditing={submit}
-        style={styles.input}
-      />
-      {problem && <ProblemText>{problem}</ProblemText>}
+    <Dialog
+      title={title}
+      closesOutside={false}
+      // A phone gives no keyboard to a field whose dialog is not up yet.
+      onShow={() => input.current.focus()}
+      onClose={onClose}
+    >
+      <DialogBody>
+        <Text style={TYPE.note}>Name, up to {PALETTE_NAME_MAX} characters</Text>
+        <TextInput
+          ref={input}
+          testID="palette-name"
+          aria-label="Palette name"
+          aria-invalid={problem !== null}
+          accessibilityHint={problem ?? undefined}
+          autoFocus={Platform.OS === 'web'}
+          autoComplete="off"
+          autoCorrect={false}
+          returnKeyType="done"
+          submitBehavior="submit"
+          value={name}
+          onChangeText={setName}
+          onSubmitEditing={submit}
+          style={styles.input}
+        />
+        {problem && <ProblemText>{problem}</ProblemText>}
+      </DialogBody>
       <ButtonRow>
-        <Button testID="cancel" title="Cancel" onPress={onCancel} />
+        <Button testID="cancel" title="Cancel" onPress={onClose} />
         <Button testID="confirm" kind="filled" title={action} onPress={submit} />
       </ButtonRow>
-    </>
+    </Dialog>
   );
 }
 
@@ -54,5 +63,6 @@ const styles = StyleSheet.create({
     borderWidth: 1,
     borderColor: THEME.secondary,
     borderRadius: ROUND.control,
+    outlineOffset: -2,
   },
 });

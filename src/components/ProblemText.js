@@ -1,13 +1,14 @@
 import { useEffect } from 'react';
-import { AccessibilityInfo, Text } from 'react-native';
+import { Text } from 'react-native';
 import { THEME, TYPE } from '../constants/tokens';
+import { speak } from '../services/speech';
 
 const STYLE = { ...TYPE.note, color: THEME.accentText };
 
 /** An error in its place on the screen, spoken when it appears. */
 export function ProblemText({ children: message, style }) {
   useEffect(() => {
-    AccessibilityInfo.announceForAccessibility(message);
+    speak(message);
   }, [message]);
   return (
     <Text role="alert" style={[STYLE, style]}>

@@ -1,6 +1,7 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Icon } from '../../components/Icon';
+import { Tappable } from '../../components/Tappable';
 import { ROUTES } from '../../config/routes';
 import { THEME } from '../../constants/tokens';
 import { ArchiveScreen } from '../Archive';
@@ -23,6 +24,16 @@ const TABS = [
   { name: ROUTES.settings, screen: SettingsScreen, locked: SettingsScreen, icon: 'settings' },
 ];
 
+/** On the base control, so that the second half of a double tap cannot change tabs. */
+const tabBarButton = ({
+  href,
+  android_ripple,
+  hoverEffect,
+  pressOpacity,
+  onLongPress,
+  ...props
+}) => <Tappable {...props} />;
+
 const optionsOf = ({ name, icon }) => ({
   tabBarButtonTestID: `tab-${name.toLowerCase()}`,
   tabBarAccessibilityLabel: name,
@@ -41,6 +52,7 @@ export function Tabs({ isPro }) {
     <Tab.Navigator
       screenOptions={{
         headerShown: false,
+        tabBarButton,
         tabBarActiveTintColor: THEME.accentText,
         tabBarInactiveTintColor: THEME.secondary,
         tabBarAllowFontScaling: false,

@@ -4,8 +4,6 @@ import {
   useNavigationContainerRef,
 } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
-import { SafeAreaProvider } from 'react-native-safe-area-context';
-import { ToastHost } from '../../components/ToastHost';
 import { ROUTES } from '../../config/routes';
 import { THEME } from '../../constants/tokens';
 import { useIsPro } from '../../stores/entitlement';
@@ -15,6 +13,7 @@ import { ModeInfoScreen } from '../ModeInfo';
 import { ModesScreen } from '../Modes';
 import { PaletteScreen } from '../Palette';
 import { PaywallScreen } from '../Paywall';
+import { fullScreenLayout, sheetLayout } from './layouts';
 import { Tabs } from './Tabs';
 import { useColorLinks } from './useColorLinks';
 
@@ -27,24 +26,16 @@ const NAVIGATION_THEME = {
 
 const DOCUMENT_TITLE = { formatter: () => 'Random Color Generator' };
 
-// A native modal has insets of its own and covers the toasts beneath it.
-const modalLayout = ({ children }) => (
-  <SafeAreaProvider>
-    {children}
-    <ToastHost />
-  </SafeAreaProvider>
-);
-
 /** The one place that checks Pro: without it, no screen that needs it exists. */
 export function Navigator() {
   const isPro = useIsPro();
   const navigation = useNavigationContainerRef();
-  useColorLinks(navigation);
+  useColorLinks(navigation, isPro);
   return (
     <NavigationContainer ref={navigation} theme={NAVIGATION_THEME} documentTitle={DOCUMENT_TITLE}>
       <Stack.Navigator screenOptions={{ headerShown: false }}>
         <Stack.Screen name={ROUTES.tabs}>{() => <Tabs isPro={isPro} />}</Stack.Screen>
-        <Stack.Group screenOptions={{ presentation: 'modal' }} screenLayout={modalLayout}>
+        <Stack.Group screenOptions={{ presentation: 'modal' }} screenLayout={sheetLayout}>
           <Stack.Screen name={ROUTES.paywall} component={PaywallScreen} />
           {isPro && (
             <>
@@ -53,6 +44,7 @@ export function Navigator() {
               <Stack.Screen
                 name={ROUTES.colorDetail}
                 component={ColorDetailScreen}
+                layout={fullScreenLayout}
                 options={{ presentation: 'fullScreenModal' }}
               />
               <Stack.Screen name={ROUTES.palette} component={PaletteScreen} />

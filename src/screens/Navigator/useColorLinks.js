@@ -1,22 +1,49 @@
-import { useEffect } from 'react';
+import { useCallback, useEffect, useState } from 'react';
 import { Linking } from 'react-native';
-import { showOnGenerate } from '../../hooks/showOnGenerate';
+import { useHardwareBack } from '../../hooks/useHardwareBack';
+import { useShowOnGenerate } from '../../hooks/useShowOnGenerate';
+import { logFailure } from '../../services/log';
 import { showProblem } from '../../services/notices';
-import { useEntitlement } from '../../stores/entitlement';
 import { readColorLink } from '../../utils/color/link';
 
-/** Shows the color of a link that opened the app, or that arrives while it runs. */
-export function useColorLinks(navigation) {
+// Android can recreate the activity, as after a change of font size. The app then mounts again and
+// is given the same launch link, while these live on.
+let usedLaunchUrl = null;
+let waitingHex = null;
+
+/** Shows the color of a link that opened the app or arrives while it runs, once Pro is there. */
+export function useColorLinks(navigation, isPro) {
+  const showOnGenerate = useShowOnGenerate(navigation);
+  const [arrivals, setArrivals] = useState(0);
+
   useEffect(() => {
     function open(url) {
       const link = readColorLink(url);
-      if (!link) return;
-      const problem = useEntitlement.getState().isPro ? link.problem : 'Color links need Pro.';
-      if (problem) showProblem("Couldn't open that color", problem);
-      else showOnGenerate(navigation, link.hex);
+      if (link?.problem) showProblem("Couldn't open that color", link.problem);
+      if (!link?.hex) return;
+      waitingHex = link.hex;
+      setArrivals((count) => count + 1);
     }
-    Linking.getInitialURL().then(open);
+    function openOnce(url) {
+      if (url !== usedLaunchUrl) open(url);
+      usedLaunchUrl = url;
+    }
+    Linking.getInitialURL().then(openOnce, (cause) => logFailure('Reading the link', cause));
     const subscription = Linking.addEventListener('url', ({ url }) => open(url));
     return () => subscription.remove();
-  }, [navigation]);
+  }, []);
+
+  useEffect(() => {
+    if (!isPro || !waitingHex) return;
+    showOnGenerate(waitingHex);
+    waitingHex = null;
+  }, [arrivals, isPro, showOnGenerate]);
+
+  // After Back has left the app, the same link is a new launch.
+  useHardwareBack(
+    useCallback(() => {
+      if (!navigation.canGoBack()) usedLaunchUrl = null;
+      return false;
+    }, [navigation]),
+  );
 }

@@ -1,0 +1,58 @@
+import { Platform } from 'react-native';
+import { startApp } from '../../test/app';
+import { withPalette, withPro, withSaved } from '../../test/stored';
+
+const isIos = Platform.OS === 'ios';
+
+async function openPalette() {
+  const app = await startApp({
+    ...withPro(),
+    ...withSaved(['#3A7BD5']),
+    ...withPalette('Brand', ['#3A7BD5']),
+  });
+  await app.tap('tab-archive', 'segment-palettes', 'palette-card');
+  device.dialogMs = 300;
+  return app;
+}
+
+test('on iOS the screen under a dialog changes only once the dialog has gone', async () => {
+  const app = await openPalette();
+  await app.tap('delete-palette');
+  await app.wait(300);
+  await app.tap('confirm');
+  expect(app.has('rename-palette')).toBe(isIos);
+  await app.wait(300);
+  expect(['dialog', 'rename-palette', 'palette-card'].filter(app.has)).toEqual([]);
+});
+
+test('over a sheet, a dialog and its toast keep clear of the notch', async () => {
+  const app = await openPalette();
+  const toastOffset = () => app.UNSAFE_getAllByProps({ swipeable: false })[0].props.topOffset;
+  const inSheet = toastOffset();
+  await app.tap('rename-palette');
+  expect(toastOffset() - inSheet).toBe(isIos ? 47 : 0);
+});
+
+test('the name field asks for the keyboard only once its dialog is up', async () => {
+  const app = await openPalette();
+  const { focus } = require('react-native').TextInput.prototype;
+  await app.tap('rename-palette');
+  expect([app.get('palette-name').props.autoFocus, focus.mock.calls.length]).toEqual([false, 0]);
+  await app.wait(300);
+  expect(focus).toHaveBeenCalledTimes(1);
+});
+
+test.each([
+  ['is open', 300],
+  ['is still appearing', 0],
+])('a color link closes a dialog that %s, and then shows its color', async (_, ms) => {
+  const app = await startApp({ ...withPro(), ...withSaved(['#3A7BD5']) });
+  device.dialogMs = 300;
+  await app.tap('tab-archive', 'select', 'archive-tile', 'delete-selection');
+  await app.wait(ms);
+  await app.openLink('randomcolor://?color=ABCDEF');
+  await app.wait(300);
+  await app.wait(300);
+  expect(app.queryByTestId('dialog', { includeHiddenElements: true })).toBeNull();
+  expect(app.text('text-hex')).toBe('#ABCDEF');
+});

@@ -1,0 +1,76 @@
+import { Platform } from 'react-native';
+import { startApp } from '../../../test/app';
+import { withHistory, withPro, withSaved, withTestStore } from '../../../test/stored';
+
+const LINK = 'randomcolor://?color=3a7bd5';
+
+describe('a color link', () => {
+  test('shows its color over whatever is open, and a bad one changes nothing', async () => {
+    const app = await startApp(withPro(), { url: LINK });
+    expect(app.text('text-hex')).toBe('#3A7BD5');
+    await app.tap('mode-chip');
+    await app.openLink('randomcolor://?color=#fff');
+    expect([app.text('text-hex'), app.has('mode-any')]).toEqual(['#FFFFFF', false]);
+    await app.openLink('randomcolor://?colour=000');
+    expect(app.text('toast')).toContain('3 or 6 hex digits');
+    expect(app.text('text-hex')).toBe('#FFFFFF');
+  });
+
+  test('waits for Pro to be bought', async () => {
+    const app = await startApp({}, { url: LINK });
+    expect([app.has('unlock'), app.has('toast')]).toEqual([true, false]);
+    await app.tap('unlock', 'purchase');
+    expect([app.text('text-hex'), app.has('purchase')]).toEqual(['#3A7BD5', false]);
+  });
+
+  test('waits for a slow store to say that there is Pro', async () => {
+    const lifetime = { isPro: true, productId: 'pro_lifetime', tier: 'lifetime', expiresAt: null };
+    const app = await startApp(withTestStore('slow', [lifetime]), { url: LINK });
+    expect(app.has('unlock')).toBe(true);
+    await app.wait(3000);
+    expect(app.text('text-hex')).toBe('#3A7BD5');
+  });
+
+  test('is not replayed when the activity is recreated, but another one is opened', async () => {
+    const app = await startApp(withPro(), { url: LINK });
+    await app.tap('swatch');
+    const generated = app.text('text-hex');
+    await app.mountAgain(LINK);
+    expect(app.text('text-hex')).toBe(generated);
+    await app.mountAgain('randomcolor://?color=123456');
+    expect(app.text('text-hex')).toBe('#123456');
+  });
+
+  if (Platform.OS === 'android') {
+    test('opens again after Back has left the app', async () => {
+      const app = await startApp(withPro(), { url: LINK });
+      await app.tap('swatch');
+      expect(await app.hardwareBack()).toBe('left the app');
+      await app.mountAgain(LINK);
+      expect(app.text('text-hex')).toBe('#3A7BD5');
+    });
+  }
+});
+
+test.each([
+  ['a sheet', ['select', 'archive-tile', 'export-selection', 'copy-export'], 'Export'],
+  ['a full-screen modal', ['archive-tile', 'code-hex'], 'ColorDetail'],
+])('a toast is drawn inside %s, which would cover any other', async (_, taps, name) => {
+  const app = await startApp({ ...withPro(), ...withSaved(['#ABCDEF']) });
+  await app.tap('tab-archive', ...taps);
+  let holder = app.get('toast');
+  while (holder && !holder.props.route) holder = holder.parent;
+  expect(holder?.props.route.name).toBe(name);
+});
+
+test.each([
+  ['18.5', Platform.OS === 'ios' ? 'light-content' : 'dark-content'],
+  ['26.0', 'dark-content'],
+])('behind a sheet on system version %s the status bar is %s', async (version, style) => {
+  const app = await startApp({ ...withPro(), ...withHistory('#FFFFFF') });
+  jest.spyOn(require('react-native').Platform, 'Version', 'get').mockReturnValue(version);
+  await app.tap('mode-chip');
+  expect(app.statusBar()).toBe(style);
+  await app.tap('close');
+  expect(app.statusBar()).toBe('dark-content');
+});
