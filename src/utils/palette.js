@@ -3,26 +3,35 @@ import { PALETTE_MAX_COLORS, PALETTE_NAME_MAX } from '../constants/limits';
 
 // One visible character can stack any number of marks; 40 of the longest emoji stay under this.
 const NAME_MAX_CODE_UNITS = 1000;
-const INVISIBLE = /^[\s\u00AD\u200B-\u200F\u2060\u3164\uFE0F]*$/;
 
-const tidy = (typed) => typed.normalize('NFC').replace(/\s+/g, ' ').trim();
+// Controls, and the marks that turn the direction of any text after them.
+const DISRUPTIVE = /[\u0000-\u0008\u000E-\u001F\u007F-\u009F\u202A-\u202E\u2066-\u2069]/g;
+// Unicode's default ignorable code points, spelt out because \p{…} is a build option in Hermes,
+// and the Braille blank.
+const INVISIBLE =
+  /[\u00AD\u034F\u061C\u115F\u1160\u17B4\u17B5\u180B-\u180F\u200B-\u200F\u2060-\u206F\u2800\u3164\uFE00-\uFE0F\uFEFF\uFFA0\uFFF0-\uFFF8\u{1BCA0}-\u{1BCA3}\u{1D173}-\u{1D17A}\u{E0000}-\u{E0FFF}]/gu;
+
+const tidy = (typed) => typed.replace(DISRUPTIVE, '').normalize('NFC').replace(/\s+/g, ' ').trim();
+
+/** Two names are the same if this is. */
+const looks = (name) => tidy(name.replace(INVISIBLE, '')).toLowerCase();
 
 /** Why a typed name cannot be used, or null. Length is counted in characters as people see them. */
 export function nameProblem(typed) {
   const name = tidy(typed);
-  if (INVISIBLE.test(name)) return 'Give the palette a name.';
+  if (!looks(name)) return 'Give the palette a name.';
   if (name.length > NAME_MAX_CODE_UNITS || countGraphemes(name) > PALETTE_NAME_MAX) {
     return `Shorten the name to ${PALETTE_NAME_MAX} characters or fewer.`;
   }
   return null;
 }
 
-/** The tidied name, numbered if another palette has it in any letter case. */
+/** The tidied name, numbered if another palette's looks the same in any letter case. */
 export function uniqueName(typed, otherNames) {
-  const taken = new Set(otherNames.map((name) => name.toLowerCase()));
+  const taken = new Set(otherNames.map(looks));
   const characters = collectGraphemes(tidy(typed));
   let name = characters.join('');
-  for (let copy = 2; taken.has(name.toLowerCase()); copy++) {
+  for (let copy = 2; taken.has(looks(name)); copy++) {
     const suffix = ` (${copy})`;
     name =
       characters
@@ -39,11 +48,9 @@ export const sizeProblem = (count) =>
     ? `A palette holds up to ${PALETTE_MAX_COLORS} colors, and this would make ${count}.`
     : null;
 
-/** The list with one item moved by `step` places, or the same order if it cannot go there. */
-export function moved(items, item, step) {
-  const from = items.indexOf(item);
-  if (from < 0 || from + step < 0) return items;
+/** The list with an item at `index`, whether it was elsewhere in the list or not in it. */
+export function placed(items, item, index) {
   const rest = items.filter((other) => other !== item);
-  rest.splice(from + step, 0, item);
+  rest.splice(index, 0, item);
   return rest;
 }

@@ -1,5 +1,5 @@
 import * as fc from 'fast-check';
-import { moved, nameProblem, sizeProblem, uniqueName } from './palette';
+import { nameProblem, placed, sizeProblem, uniqueName } from './palette';
 
 const FAMILY = '👨‍👩‍👧‍👦';
 
@@ -15,7 +15,10 @@ test.each([
 test.each([
   ['', 'Give'],
   [' \t\n', 'Give'],
-  ['\u200B', 'Give'],
+  ...['\u200B', '\u2800', '\u202E', '\uFFA0', '\u0007', '\u{E0041} \u115F'].map((name) => [
+    name,
+    'Give',
+  ]),
   ['x'.repeat(41), 'Shorten'],
   [FAMILY.repeat(41), 'Shorten'],
   [`a${'\u0316'.repeat(2000)}`, 'Shorten'],
@@ -24,6 +27,8 @@ test.each([
 test.each([
   ['  Brand \n colors ', [], 'Brand colors'],
   ['Brand', ['Brand'], 'Brand (2)'],
+  ['Brand', ['Br\u200Band'], 'Brand (2)'],
+  ['\u202EBrand', [], 'Brand'],
   ['brand', ['Brand', 'BRAND (2)'], 'brand (3)'],
   ['Cafe\u0301', ['Café'], 'Café (2)'],
   [FAMILY.repeat(40), [FAMILY.repeat(40)], `${FAMILY.repeat(36)} (2)`],
@@ -49,12 +54,25 @@ test('a palette takes 100 colors and no more', () => {
   ]);
 });
 
-test.each([
-  ['b', -1, 'bac'],
-  ['b', 1, 'acb'],
-  ['a', -1, 'abc'],
-  ['c', 1, 'abc'],
-  ['z', 1, 'abc'],
-])('moving %s by %d gives %s', (item, step, order) =>
-  expect(moved([...'abc'], item, step).join('')).toBe(order),
-);
+test('a placed item is at its index once, and the rest keep their order', () => {
+  fc.assert(
+    fc.property(fc.uniqueArray(fc.nat(20)), fc.nat(20), fc.nat(), (items, item, n) => {
+      const rest = items.filter((other) => other !== item);
+      const index = n % (rest.length + 1);
+      expect(placed(items, item, index)).toEqual([
+        ...rest.slice(0, index),
+        item,
+        ...rest.slice(index),
+      ]);
+    }),
+  );
+});
+
+test('no default ignorable code point is a name', () => {
+  const characters = Array.from({ length: 0xe1000 }, (_, point) => String.fromCodePoint(point));
+  const ignorable = characters.filter((each) => /\p{Default_Ignorable_Code_Point}/u.test(each));
+  expect([ignorable.length > 4000, ignorable.filter((each) => !nameProblem(each))]).toEqual([
+    true,
+    [],
+  ]);
+});

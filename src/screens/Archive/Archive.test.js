@@ -1,3 +1,4 @@
+import { Platform } from 'react-native';
 import { startApp } from '../../../test/app';
 import { distinctHexes } from '../../../test/random';
 import { withPalette, withPro, withSaved } from '../../../test/stored';
@@ -48,11 +49,62 @@ test('deleting asks first, and an emptied palette stays, marked Empty, without e
   expect(app.get('export-palette').props.accessibilityState.disabled).toBe(true);
 });
 
-test('the editor reorders, removes, renames and deletes', async () => {
+test('select mode numbers the picks, and Select all adds the rest after them', async () => {
+  const app = await openArchive();
+  const numbers = () => app.getAllByTestId('pick-order').map(({ children }) => children[0]);
+  await app.tap('select');
+  await app.tap(app.tile(A), 'select-all');
+  expect(numbers()).toEqual(['2', '3', '1']);
+  await app.tap(app.tile(C));
+  expect(numbers()).toEqual(['2', '1']);
+  await app.tap('export-selection');
+  expect(app.text('text-preview')).toBe(`${A}\n${B}`);
+  await app.tap('close', 'select-none');
+  expect(app.getByText('0 selected')).toBeTruthy();
+});
+
+if (Platform.OS === 'android') {
+  test('Back closes what is over select mode, then leaves select mode, then the tab', async () => {
+    const app = await openArchive();
+    await app.tap('select', 'archive-tile', 'export-selection');
+    const showing = () => ['copy-export', 'stop-selecting', 'select', 'star'].filter(app.has);
+    for (const id of ['stop-selecting', 'select', 'star']) {
+      await app.hardwareBack();
+      expect(showing()).toEqual([id]);
+    }
+  });
+}
+
+test('the arrows keep moving the picked color, and reach either end in one tap', async () => {
   const app = await openArchive(withPalette('Brand', [A, B, C]));
-  await app.tap('segment-palettes', 'palette-card', 'move-up');
-  expect(app.rows()).toEqual([A, C, B]);
-  await app.tap('remove-color', 'rename-palette');
+  await app.tap('segment-palettes', 'palette-card', 'move-color', 'move-up', 'move-up');
+  expect([app.rows(), app.spoken().at(-1)]).toEqual([[C, A, B], 'Place 1 of 3']);
+  await app.tap('move-bottom');
+  expect(app.rows()).toEqual([A, B, C]);
+  await app.tap('move-top', 'move-down', 'stop-moving');
+  expect(device.disk.data('palette:p0').colorIds).toEqual([A, C, B]);
+});
+
+test('taking a color out of a palette offers Undo, which puts it back in its place', async () => {
+  const app = await openArchive(withPalette('Brand', [A, B, C]));
+  await app.tap('segment-palettes', 'palette-card');
+  await app.tap(app.getAllByTestId('remove-color')[1]);
+  expect(app.rows()).toEqual([A, C]);
+  await app.tap('undo');
+  expect([device.disk.data('palette:p0').colorIds, app.has('toast')]).toEqual([[A, B, C], false]);
+});
+
+test('a palette’s color opens Color Detail', async () => {
+  const app = await openArchive(withPalette('Brand', [A, B]));
+  await app.tap('segment-palettes', 'palette-card', 'palette-color');
+  expect(app.text('text-hex')).toBe(B);
+  await app.tap('remove', 'confirm');
+  expect(app.rows()).toEqual([A]);
+});
+
+test('the editor renames and deletes', async () => {
+  const app = await openArchive(withPalette('Brand', [A, C]));
+  await app.tap('segment-palettes', 'palette-card', 'rename-palette');
   app.name('BRAND');
   await app.tap('confirm');
   expect(device.disk.data('palette:p0')).toMatchObject({ name: 'BRAND', colorIds: [A, C] });
@@ -83,9 +135,25 @@ test('Color Detail adds to a palette, but not twice and not a 101st color', asyn
   ]);
 });
 
-test('Color Detail removes a color, or shows it on Generate', async () => {
+test('Add to palette mounts few of many palettes, and can make a new one', async () => {
+  const app = await openArchive(
+    ...Array.from({ length: 200 }, (_, n) => withPalette(`Set ${n}`, [A], n)),
+  );
+  await app.tap(app.tile(B), 'add-to-palette');
+  expect(app.getAllByTestId('palette-choice').length).toBeLessThan(20);
+  await app.tap('new-palette');
+  app.name('Fresh');
+  await app.wait();
+  await app.tap('confirm');
+  await app.tap('close', 'segment-palettes');
+  expect(app.getByLabelText('Fresh, 1 color')).toBeTruthy();
+});
+
+test('Color Detail asks before it removes a color, or shows it on Generate', async () => {
   const app = await openArchive();
-  await app.tap(app.tile(B), 'remove');
+  await app.tap(app.tile(B), 'remove', 'cancel', 'close');
+  expect(app.tiles()).toEqual([C, B, A]);
+  await app.tap(app.tile(B), 'remove', 'confirm');
   expect(app.tiles()).toEqual([C, A]);
   await app.tap(app.tile(A), 'show-on-generate');
   expect([app.text('text-hex'), app.has('remove'), app.has('mode-chip')]).toEqual([A, false, true]);

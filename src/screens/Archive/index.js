@@ -1,17 +1,18 @@
 import { useCallback } from 'react';
-import { ActivityIndicator, StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 import { Button, ButtonRow } from '../../components/Button';
 import { Chips } from '../../components/Chips';
 import { Page } from '../../components/Page';
 import { ProblemText } from '../../components/ProblemText';
 import { Prompt } from '../../components/Prompt';
+import { Spinner } from '../../components/Spinner';
 import { ROUTES } from '../../config/routes';
-import { COLUMN, GAP, THEME } from '../../constants/tokens';
 import { loadArchive } from '../../stores/archive';
 import { CardGrid } from './components/CardGrid';
 import { ColorTile } from './components/ColorTile';
 import { PaletteCard } from './components/PaletteCard';
 import { SelectionActions } from './components/SelectionActions';
+import { styles } from './styles';
 import { useArchiveScreen } from './useArchiveScreen';
 
 const SEGMENTS = { colors: { label: 'Colors' }, palettes: { label: 'Palettes' } };
@@ -28,17 +29,7 @@ const EMPTY = {
 };
 
 export function ArchiveScreen({ navigation }) {
-  const {
-    status,
-    hexes,
-    palettes,
-    segment,
-    setSegment,
-    selection,
-    toggle,
-    startSelecting,
-    stopSelecting,
-  } = useArchiveScreen();
+  const { status, hexes, palettes, segment, setSegment, selection } = useArchiveScreen();
   const openColor = useCallback(
     (hex) => navigation.navigate(ROUTES.colorDetail, { hex }),
     [navigation],
@@ -48,46 +39,63 @@ export function ArchiveScreen({ navigation }) {
     [navigation],
   );
 
-  function show(next) {
-    stopSelecting();
-    setSegment(next);
+  function showPalettes() {
+    selection.stop();
+    setSegment('palettes');
   }
 
-  const action = selection ? (
-    <Button testID="stop-selecting" kind="bare" title="Done" onPress={stopSelecting} />
+  const action = selection.hexes ? (
+    <Button testID="stop-selecting" kind="bare" title="Done" onPress={selection.stop} />
   ) : (
     segment === 'colors' &&
     hexes.length > 0 && (
-      <Button testID="select" kind="bare" title="Select" onPress={startSelecting} />
+      <Button testID="select" kind="bare" title="Select" onPress={selection.pickNone} />
     )
   );
   const empty = {
-    loading: (
-      <ActivityIndicator
-        aria-label="Opening the archive"
-        color={THEME.accent}
-        style={styles.loading}
-      />
-    ),
+    loading: <Spinner label="Opening the archive" style={styles.loading} />,
     whole: EMPTY[segment],
   }[status];
 
   return (
     <Page
-      title={selection ? `${selection.length} selected` : 'Archive'}
+      title={selection.hexes ? `${selection.hexes.length} selected` : 'Archive'}
       action={action}
       footer={
-        selection && (
+        selection.hexes && (
           <SelectionActions
-            hexes={selection}
-            onDeleted={stopSelecting}
-            onPaletteCreated={() => show('palettes')}
+            hexes={selection.hexes}
+            onDeleted={selection.stop}
+            onPaletteCreated={showPalettes}
           />
         )
       }
     >
       <View style={styles.top}>
-        <Chips name="segment" label="Show" options={SEGMENTS} chosen={segment} onChoose={show} />
+        {selection.hexes ? (
+          <ButtonRow>
+            <Button
+              testID="select-all"
+              title="Select all"
+              disabled={selection.hexes.length === hexes.length}
+              onPress={selection.pickAll}
+            />
+            <Button
+              testID="select-none"
+              title="Select none"
+              disabled={selection.hexes.length === 0}
+              onPress={selection.pickNone}
+            />
+          </ButtonRow>
+        ) : (
+          <Chips
+            name="segment"
+            label="Show"
+            options={SEGMENTS}
+            chosen={segment}
+            onChoose={setSegment}
+          />
+        )}
         {status === 'partial' && (
           <>
             <ProblemText>Some of the archive could not be read. Nothing was erased.</ProblemText>
@@ -106,10 +114,10 @@ export function ArchiveScreen({ navigation }) {
           renderCard={(hex) => (
             <ColorTile
               hex={hex}
-              isSelecting={!!selection}
-              isSelected={!!selection?.includes(hex)}
+              isSelecting={!!selection.hexes}
+              place={selection.places.get(hex)}
               onOpen={openColor}
-              onToggle={toggle}
+              onToggle={selection.toggle}
             />
           )}
         />
@@ -124,8 +132,3 @@ export function ArchiveScreen({ navigation }) {
     </Page>
   );
 }
-
-const styles = StyleSheet.create({
-  top: { ...COLUMN, gap: GAP.x2, paddingHorizontal: GAP.x4, paddingVertical: GAP.x3 },
-  loading: { flexGrow: 1 },
-});

@@ -1,5 +1,6 @@
-import { useFocusEffect } from '@react-navigation/native';
+import { useFocusEffect, useIsFocused } from '@react-navigation/native';
 import { useCallback, useMemo, useState } from 'react';
+import { useHardwareBack } from '../../hooks/useHardwareBack';
 import { newestFirst, useArchive } from '../../stores/archive';
 
 /** The archive as of when the screen was last in front, so that a star elsewhere costs nothing here. */
@@ -14,18 +15,15 @@ function useArchiveWhileFocused() {
   return archive;
 }
 
-export function useArchiveScreen() {
-  const { status, colors, palettes } = useArchiveWhileFocused();
-  const hexes = useMemo(() => newestFirst(colors), [colors]);
-  const [segment, setSegment] = useState('colors');
-  /** The hexes in the order they were picked, or null outside select mode. */
+/** `hexes` is null outside select mode. `places` numbers them from 1, in the order of picking. */
+function useSelection(colors, allHexes) {
   const [picked, setPicked] = useState(null);
-
   // A picked color can be unstarred on Generate in the meantime.
-  const selection = useMemo(
-    () => picked && picked.filter((hex) => colors.byHex.has(hex)),
+  const hexes = useMemo(
+    () => picked?.filter((hex) => colors.byHex.has(hex)) ?? null,
     [picked, colors],
   );
+  const places = useMemo(() => new Map(hexes?.map((hex, index) => [hex, index + 1])), [hexes]);
 
   const toggle = useCallback(
     (hex) =>
@@ -35,15 +33,26 @@ export function useArchiveScreen() {
     [],
   );
 
+  const stop = useCallback(() => {
+    setPicked(null);
+    return true;
+  }, []);
+  useHardwareBack(useIsFocused() && hexes ? stop : null);
+
   return {
-    status,
     hexes,
-    palettes,
-    segment,
-    setSegment,
-    selection,
+    places,
     toggle,
-    startSelecting: () => setPicked([]),
-    stopSelecting: () => setPicked(null),
+    stop,
+    pickNone: () => setPicked([]),
+    pickAll: () => setPicked([...hexes, ...allHexes.filter((hex) => !places.has(hex))]),
   };
+}
+
+export function useArchiveScreen() {
+  const { status, colors, palettes } = useArchiveWhileFocused();
+  const hexes = useMemo(() => newestFirst(colors), [colors]);
+  const [segment, setSegment] = useState('colors');
+  const selection = useSelection(colors, hexes);
+  return { status, hexes, palettes, segment, setSegment, selection };
 }

@@ -1,34 +1,49 @@
 import { useState } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 import { Button, ButtonRow } from '../../components/Button';
-import { ConfirmDialog } from '../../components/ConfirmDialog';
 import { CloseButton } from '../../components/Page';
+import { PaletteNameDialog } from '../../components/PaletteNameDialog';
+import { RemoveColorsDialog } from '../../components/RemoveColorsDialog';
 import { SpecimenView } from '../../components/SpecimenView';
-import { GAP } from '../../constants/tokens';
-import { showOnGenerate } from '../../hooks/showOnGenerate';
-import { useColorRemoval } from '../../hooks/useColorRemoval';
-import { AddToPaletteDialog } from './components/AddToPaletteDialog';
+import { useShowOnGenerate } from '../../hooks/useShowOnGenerate';
+import { useArchive } from '../../stores/archive';
+import { createPalette } from '../../stores/palettes';
+import { AddToPaletteDialog, confirmAdded } from './components/AddToPaletteDialog';
+import { styles } from './styles';
 
 export function ColorDetailScreen({ navigation, route }) {
   const { hex } = route.params;
-  const { remove, question } = useColorRemoval(() => navigation.goBack());
-  const [isAdding, setIsAdding] = useState(false);
+  const showOnGenerate = useShowOnGenerate(navigation);
+  const hasPalettes = useArchive(({ palettes }) => palettes.length > 0);
+  const [asking, setAsking] = useState(null);
+  const close = () => setAsking(null);
+
+  function addToNewPalette(name) {
+    createPalette(name, [hex]);
+    confirmAdded();
+  }
 
   const footer = (ink) => (
     <View style={styles.actions}>
       <ButtonRow>
-        <Button testID="remove" ink={ink} title="Remove" onPress={() => remove(hex)} />
+        <Button
+          testID="remove"
+          kind="danger"
+          ink={ink}
+          title="Remove"
+          onPress={() => setAsking('remove')}
+        />
         <Button
           testID="add-to-palette"
           ink={ink}
           title="Add to palette"
-          onPress={() => setIsAdding(true)}
+          onPress={() => setAsking(hasPalettes ? 'palette' : 'name')}
         />
         <Button
           testID="show-on-generate"
           ink={ink}
           title="Show on Generate"
-          onPress={() => showOnGenerate(navigation, hex)}
+          onPress={() => showOnGenerate(hex)}
         />
       </ButtonRow>
     </View>
@@ -41,13 +56,20 @@ export function ColorDetailScreen({ navigation, route }) {
         toolbar={(ink) => <CloseButton ink={ink} style={styles.close} />}
         footer={footer}
       />
-      {question && <ConfirmDialog {...question} />}
-      {isAdding && <AddToPaletteDialog hex={hex} onClose={() => setIsAdding(false)} />}
+      {asking === 'remove' && (
+        <RemoveColorsDialog hexes={[hex]} onRemoved={() => navigation.goBack()} onClose={close} />
+      )}
+      {asking === 'palette' && (
+        <AddToPaletteDialog hex={hex} onNewPalette={() => setAsking('name')} onClose={close} />
+      )}
+      {asking === 'name' && (
+        <PaletteNameDialog
+          title="New palette"
+          action="Create"
+          onSubmit={addToNewPalette}
+          onClose={close}
+        />
+      )}
     </>
   );
 }
-
-const styles = StyleSheet.create({
-  close: { marginLeft: 'auto' },
-  actions: { paddingBottom: GAP.x4 },
-});

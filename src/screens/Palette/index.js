@@ -1,15 +1,18 @@
-import { useState } from 'react';
-import { FlatList, StyleSheet } from 'react-native';
+import { useCallback, useState } from 'react';
+import { FlatList } from 'react-native';
 import { Button, ButtonRow } from '../../components/Button';
 import { ConfirmDialog } from '../../components/ConfirmDialog';
-import { Dialog } from '../../components/Dialog';
-import { BODY, Page } from '../../components/Page';
-import { PaletteNameForm } from '../../components/PaletteNameForm';
+import { Page } from '../../components/Page';
+import { PaletteNameDialog } from '../../components/PaletteNameDialog';
 import { Prompt } from '../../components/Prompt';
 import { ROUTES } from '../../config/routes';
-import { deletePalette, useArchive } from '../../stores/archive';
+import { withdrawUndo } from '../../services/notices';
+import { deletePalette } from '../../stores/archive';
 import { renamePalette } from '../../stores/palettes';
+import { MoveBar } from './components/MoveBar';
 import { PaletteColorRow } from './components/PaletteColorRow';
+import { styles } from './styles';
+import { usePalette } from './usePalette';
 
 const EMPTY = (
   <Prompt
@@ -21,8 +24,12 @@ const EMPTY = (
 
 export function PaletteScreen({ navigation, route }) {
   const { id } = route.params;
-  const palette = useArchive(({ palettes }) => palettes.find((each) => each.id === id));
+  const { palette, listProps, move, togglePicked, takeOut } = usePalette(id);
   const [asking, setAsking] = useState(null);
+  const openColor = useCallback(
+    (hex) => navigation.navigate(ROUTES.colorDetail, { hex }),
+    [navigation],
+  );
   if (!palette) return null;
 
   const { name, hexes } = palette;
@@ -30,12 +37,20 @@ export function PaletteScreen({ navigation, route }) {
 
   function deleteAndLeave() {
     navigation.goBack();
+    withdrawUndo();
     deletePalette(id);
   }
 
-  const footer = (
+  const footer = move ? (
+    <MoveBar {...move} onDone={() => togglePicked(move.hex)} />
+  ) : (
     <ButtonRow>
-      <Button testID="delete-palette" title="Delete" onPress={() => setAsking('delete')} />
+      <Button
+        testID="delete-palette"
+        kind="danger"
+        title="Delete"
+        onPress={() => setAsking('delete')}
+      />
       <Button testID="rename-palette" title="Rename" onPress={() => setAsking('name')} />
       <Button
         testID="export-palette"
@@ -50,16 +65,19 @@ export function PaletteScreen({ navigation, route }) {
   return (
     <Page isModal title={name} footer={footer}>
       <FlatList
+        {...listProps}
         data={hexes}
         keyExtractor={(hex) => hex}
         contentContainerStyle={styles.list}
         ListEmptyComponent={EMPTY}
         renderItem={({ item, index }) => (
           <PaletteColorRow
-            paletteId={id}
             hex={item}
-            isFirst={index === 0}
-            isLast={index === hexes.length - 1}
+            index={index}
+            isPicked={item === move?.hex}
+            onOpen={openColor}
+            onPick={togglePicked}
+            onTakeOut={takeOut}
           />
         )}
       />
@@ -73,20 +91,14 @@ export function PaletteScreen({ navigation, route }) {
         />
       )}
       {asking === 'name' && (
-        <Dialog title="Rename palette" closesOutside={false} onClose={close}>
-          {() => (
-            <PaletteNameForm
-              initialName={name}
-              action="Rename"
-              onSubmit={(typed) => renamePalette(id, typed)}
-              onDone={close}
-              onCancel={close}
-            />
-          )}
-        </Dialog>
+        <PaletteNameDialog
+          title="Rename palette"
+          initialName={name}
+          action="Rename"
+          onSubmit={(typed) => renamePalette(id, typed)}
+          onClose={close}
+        />
       )}
     </Page>
   );
 }
-
-const styles = StyleSheet.create({ list: { ...BODY, gap: 0 } });

@@ -1,61 +1,48 @@
 import { memo } from 'react';
-import { StyleSheet, Text, View } from 'react-native';
+import { Text, View } from 'react-native';
 import { Icon } from '../../../components/Icon';
 import { DIMMED, Tappable } from '../../../components/Tappable';
-import { CARD, GAP, INKS, THEME, TYPE } from '../../../constants/tokens';
+import { INKS, TYPE } from '../../../constants/tokens';
 import { contrastOf } from '../../../utils/color/contrast';
 import { colorOfHex } from '../../../utils/color/specimen';
+import { styles } from '../styles';
 
 const SELECT_ACTION = [{ name: 'select', label: 'Select' }];
 
-export const ColorTile = memo(function ColorTile({
-  hex,
-  isSelecting,
-  isSelected,
-  onOpen,
-  onToggle,
-}) {
+/** `place` is the tile's number in the order of picking, if it is picked. */
+export const ColorTile = memo(function ColorTile({ hex, isSelecting, place, onOpen, onToggle }) {
   const color = colorOfHex(hex);
   const toggle = () => onToggle(hex);
   return (
     <Tappable
       testID="archive-tile"
-      label={`${color.name} ${hex}`}
+      label={`${place ? `Number ${place}, ` : ''}${color.name} ${hex}`}
       role={isSelecting ? 'checkbox' : 'button'}
-      aria-checked={isSelecting ? isSelected : undefined}
+      aria-checked={isSelecting ? !!place : undefined}
       accessibilityActions={SELECT_ACTION}
       onAccessibilityAction={toggle}
       onPress={isSelecting ? toggle : () => onOpen(hex)}
       onLongPress={toggle}
       pressedStyle={DIMMED}
-      style={[styles.tile, isSelected && styles.selected]}
+      style={[styles.tile, place && styles.pickedTile]}
     >
       <View style={[styles.swatch, { backgroundColor: hex }]}>
-        {isSelecting && (
-          <Icon
-            name={isSelected ? 'checkmark-circle' : 'ellipse-outline'}
-            size={26}
-            color={INKS[contrastOf(color).ink]}
-          />
+        {place ? (
+          <View style={styles.badge}>
+            <Text testID="pick-order" style={styles.place}>
+              {place}
+            </Text>
+          </View>
+        ) : (
+          isSelecting && (
+            <Icon name="ellipse-outline" size={28} color={INKS[contrastOf(color).ink]} />
+          )
         )}
       </View>
-      <View style={styles.words}>
+      <View style={styles.tileWords}>
         <Text style={TYPE.label}>{color.name}</Text>
         <Text style={TYPE.codeCaption}>{hex}</Text>
       </View>
     </Tappable>
   );
-});
-
-const styles = StyleSheet.create({
-  tile: { ...CARD, flexGrow: 1, overflow: 'hidden' },
-  selected: { backgroundColor: THEME.chosen, boxShadow: `0 0 0 2px ${THEME.chosenText}` },
-  swatch: {
-    height: 96,
-    alignItems: 'flex-end',
-    padding: GAP.x2,
-    borderBottomWidth: 1,
-    borderColor: THEME.hairline,
-  },
-  words: { paddingHorizontal: GAP.x3, paddingVertical: GAP.x2 },
 });

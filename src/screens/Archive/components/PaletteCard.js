@@ -1,9 +1,10 @@
 import { memo } from 'react';
-import { StyleSheet, Text } from 'react-native';
+import { Text } from 'react-native';
 import { ColorDots } from '../../../components/ColorDots';
 import { Tappable } from '../../../components/Tappable';
-import { CARD, GAP, TYPE } from '../../../constants/tokens';
+import { TYPE } from '../../../constants/tokens';
 import { paletteLabel, paletteSize } from '../../../utils/wording';
+import { styles } from '../styles';
 
 export const PaletteCard = memo(function PaletteCard({ palette, onOpen }) {
   return (
@@ -14,13 +15,8 @@ export const PaletteCard = memo(function PaletteCard({ palette, onOpen }) {
       style={styles.card}
     >
       <ColorDots hexes={palette.hexes} />
-      <Text style={styles.name}>{palette.name}</Text>
+      <Text style={styles.cardName}>{palette.name}</Text>
       <Text style={TYPE.caption}>{paletteSize(palette)}</Text>
     </Tappable>
   );
-});
-
-const styles = StyleSheet.create({
-  card: { ...CARD, flexGrow: 1, alignItems: 'center', gap: GAP.x1, padding: GAP.x4 },
-  name: { ...TYPE.strong, alignSelf: 'stretch', marginTop: GAP.x1, textAlign: 'center' },
 });

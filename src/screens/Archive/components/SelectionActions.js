@@ -1,20 +1,12 @@
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { Button, ButtonRow } from '../../../components/Button';
-import { ConfirmDialog } from '../../../components/ConfirmDialog';
-import { Dialog } from '../../../components/Dialog';
-import { PaletteNameForm } from '../../../components/PaletteNameForm';
+import { PaletteNameDialog } from '../../../components/PaletteNameDialog';
+import { RemoveColorsDialog } from '../../../components/RemoveColorsDialog';
 import { ROUTES } from '../../../config/routes';
 import { showProblem } from '../../../services/notices';
-import { deleteColors, palettesHolding } from '../../../stores/archive';
 import { createPalette } from '../../../stores/palettes';
 import { sizeProblem } from '../../../utils/palette';
-import { counted } from '../../../utils/wording';
-
-function deletionWarning(hexes) {
-  const holders = palettesHolding(hexes).length;
-  return `${holders ? `This also changes ${counted(holders, 'palette')}. ` : ''}It can't be undone.`;
-}
 
 export function SelectionActions({ hexes, onDeleted, onPaletteCreated }) {
   const navigation = useNavigation();
@@ -28,9 +20,9 @@ export function SelectionActions({ hexes, onDeleted, onPaletteCreated }) {
     else setAsking('name');
   }
 
-  function deleteAll() {
-    deleteColors(hexes);
-    onDeleted();
+  function create(name) {
+    createPalette(name, hexes);
+    onPaletteCreated();
   }
 
   return (
@@ -38,6 +30,7 @@ export function SelectionActions({ hexes, onDeleted, onPaletteCreated }) {
       <ButtonRow>
         <Button
           testID="delete-selection"
+          kind="danger"
           title="Delete"
           disabled={disabled}
           onPress={() => setAsking('delete')}
@@ -57,25 +50,10 @@ export function SelectionActions({ hexes, onDeleted, onPaletteCreated }) {
         />
       </ButtonRow>
       {asking === 'delete' && (
-        <ConfirmDialog
-          title={`Delete ${counted(hexes.length, 'color')}?`}
-          message={deletionWarning(hexes)}
-          action="Delete"
-          onConfirm={deleteAll}
-          onClose={close}
-        />
+        <RemoveColorsDialog hexes={hexes} action="Delete" onRemoved={onDeleted} onClose={close} />
       )}
       {asking === 'name' && (
-        <Dialog title="New palette" closesOutside={false} onClose={close}>
-          {(closeThen) => (
-            <PaletteNameForm
-              action="Create"
-              onSubmit={(name) => createPalette(name, hexes)}
-              onDone={() => closeThen(onPaletteCreated)}
-              onCancel={close}
-            />
-          )}
-        </Dialog>
+        <PaletteNameDialog title="New palette" action="Create" onSubmit={create} onClose={close} />
       )}
     </>
   );

@@ -1,0 +1,22 @@
+import { StyleSheet } from 'react-native';
+import { GAP, ROUND, ROW, THEME } from '../../constants/tokens';
+
+export const styles = StyleSheet.create({
+  close: { marginLeft: 'auto' },
+  actions: { paddingBottom: GAP.x4 },
+  // Five and a half rows: the cut one shows that there are more.
+  choices: { maxHeight: 330 },
+  choice: {
+    ...ROW,
+    gap: GAP.x2,
+    minHeight: 52,
+    marginBottom: GAP.x2,
+    paddingHorizontal: GAP.x3,
+    paddingVertical: GAP.x1,
+    borderWidth: 1,
+    borderColor: THEME.hairline,
+    borderRadius: ROUND.control,
+    outlineOffset: -2,
+  },
+  words: { flex: 1 },
+});

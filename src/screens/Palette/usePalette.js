@@ -1,0 +1,44 @@
+import { useCallback, useRef, useState } from 'react';
+import { offerUndo } from '../../services/notices';
+import { speak } from '../../services/speech';
+import { useArchive } from '../../stores/archive';
+import { placeInPalette, removeFromPalette } from '../../stores/palettes';
+
+export function usePalette(id) {
+  const palette = useArchive(({ palettes }) => palettes.find((each) => each.id === id));
+  const list = useRef(null);
+  const contentHeight = useRef(0);
+  /** The color that the arrows move. They stay in one place, while its row does not. */
+  const [pickedHex, setPickedHex] = useState(null);
+  const hexes = palette?.hexes ?? [];
+  const place = hexes.indexOf(pickedHex);
+
+  function moveTo(index) {
+    placeInPalette(id, pickedHex, index);
+    speak(`Place ${index + 1} of ${hexes.length}`);
+    // Two rows above it stay in view, to show where it is.
+    const offset = Math.max(0, ((index - 2) * contentHeight.current) / hexes.length);
+    list.current.scrollToOffset({ offset, animated: false });
+  }
+
+  const togglePicked = useCallback(
+    (hex) => setPickedHex((before) => (before === hex ? null : hex)),
+    [],
+  );
+
+  const takeOut = useCallback(
+    (hex, index) => {
+      removeFromPalette(id, hex);
+      offerUndo(`Took out ${hex}`, () => placeInPalette(id, hex, index));
+    },
+    [id],
+  );
+
+  return {
+    palette,
+    listProps: { ref: list, onContentSizeChange: (_, height) => (contentHeight.current = height) },
+    move: place < 0 ? null : { hex: pickedHex, place, count: hexes.length, moveTo },
+    togglePicked,
+    takeOut,
+  };
+}
