@@ -1,23 +1,29 @@
 import { PNG } from 'pngjs';
 import { hexOf } from '../src/utils/color/space';
 
-/** Reads a sheet as a person would: its size, each swatch's color, and how many lines label it. */
+/**
+ * Reads a sheet as a person would: its size, each swatch's color, how many lines label it, and
+ * whether they run past its right edge.
+ */
 export function readSheet(bytes) {
   const { width, height, data } = PNG.sync.read(bytes);
   const hexAt = (x, y) => {
     const [r, g, b] = data.subarray((y * width + x) * 4);
     return hexOf({ r, g, b });
   };
-  const hasInk = (left, y) =>
-    Array.from({ length: 257 }, (_, x) => hexAt(left + x, y)).some((hex) => hex !== '#FFFFFF');
+  const hasInk = (left, y, length = 257) =>
+    Array.from({ length }, (_, x) => hexAt(left + x, y)).some((hex) => hex !== '#FFFFFF');
   const swatches = [];
   for (let place = 0; place < 24; place++) {
     const [left, top] = [70 + (place % 4) * 281, 130 + Math.floor(place / 4) * 263];
     if (!hasInk(left, top)) continue;
     let lines = 0;
-    for (let y = top + 136; y < top + 262; y++)
+    let overflows = false;
+    for (let y = top + 136; y < top + 262; y++) {
       if (hasInk(left, y) && !hasInk(left, y - 1)) lines++;
-    swatches.push({ hex: hexAt(left + 128, top + 67), lines });
+      overflows ||= hasInk(left + 257, y, 20);
+    }
+    swatches.push({ hex: hexAt(left + 128, top + 67), lines, overflows });
   }
   return { width, height, swatches };
 }
@@ -26,5 +32,5 @@ export function readSheet(bytes) {
 export const sheetOf = (hexes) => ({
   width: 1240,
   height: 1754,
-  swatches: hexes.map((hex) => ({ hex, lines: 4 })),
+  swatches: hexes.map((hex) => ({ hex, lines: 4, overflows: false })),
 });

@@ -1,19 +1,32 @@
 import { Asset } from 'expo-asset';
+import pTimeout from 'p-timeout';
 import monoFont from '../../assets/fonts/JetBrainsMono-Medium.ttf';
 import { drawSheet } from '../utils/export/sheet';
+import { openSkia } from './skia';
+
+/** Tools that have not loaded by now count as failed: on a phone, `fromURI` never rejects. */
+const LOADING_PATIENCE_MS = 15000;
 
 let tools = null;
 
-// Skia is large, so it loads with the first sheet and not with the app.
 async function loadTools() {
-  const { openSkia } = await import('./skia');
   const [Skia, font] = await Promise.all([openSkia(), Asset.fromModule(monoFont).downloadAsync()]);
-  const data = await Skia.Data.fromURI(font.localUri);
-  return { Skia, typeface: Skia.Typeface.MakeFreeTypeFaceFromData(data) };
+  const typeface = Skia.Typeface.MakeFreeTypeFaceFromData(await Skia.Data.fromURI(font.localUri));
+  if (!typeface) throw new Error(`No font could be read from ${font.localUri}`);
+  return { Skia, typeface };
 }
 
-/** One sheet of the colors as a base64 PNG. */
-export async function renderSheet(colors, index) {
-  tools ??= await loadTools();
-  return drawSheet(tools.Skia, tools.typeface, colors, index);
+/** Resolves once the screen has had a turn to paint and to take taps. */
+export const afterNextFrame = () =>
+  new Promise((resolve) => requestAnimationFrame(() => setTimeout(resolve)));
+
+/** Sheet `index` of `{ title, colors }` as a base64 PNG, drawn in a frame of its own. */
+export async function renderSheet(subject, index) {
+  tools ??= pTimeout(loadTools(), { milliseconds: LOADING_PATIENCE_MS }).catch((error) => {
+    tools = null;
+    throw error;
+  });
+  const loaded = await tools;
+  await afterNextFrame();
+  return drawSheet(loaded, subject, index);
 }

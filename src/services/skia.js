@@ -1,5 +1,8 @@
-// The package's index also loads its video hooks, which throw unless Reanimated is installed.
-import '@shopify/react-native-skia/src/skia/NativeSetup';
-import { Skia } from '@shopify/react-native-skia/src/skia/Skia';
+// Skia is imported by path, here and on web. Its only entry also loads its video hooks, which call
+// Reanimated as they load, and throw because this app has no use for that library.
 
-export const openSkia = async () => Skia;
+/** Starts Skia on the first call, so that launching the app does not pay for it. */
+export async function openSkia() {
+  require('@shopify/react-native-skia/src/skia/NativeSetup');
+  return require('@shopify/react-native-skia/src/skia/Skia').Skia;
+}

@@ -1,7 +1,11 @@
-import { JsiSkApi } from '@shopify/react-native-skia/lib/module/skia/web';
-import startCanvasKit from 'canvaskit-wasm/bin/full/canvaskit';
 import wasm from 'canvaskit-wasm/bin/full/canvaskit.wasm';
 import { Asset } from 'expo-asset';
 
-export const openSkia = async () =>
-  JsiSkApi(await startCanvasKit({ locateFile: () => Asset.fromModule(wasm).uri }));
+/** Fetches Skia, which is far larger than the app. skia.js says why it is imported by path. */
+export async function openSkia() {
+  const [{ JsiSkApi }, { default: startCanvasKit }] = await Promise.all([
+    import('@shopify/react-native-skia/lib/module/skia/web/JsiSkia'),
+    import('canvaskit-wasm/bin/full/canvaskit'),
+  ]);
+  return JsiSkApi(await startCanvasKit({ locateFile: () => Asset.fromModule(wasm).uri }));
+}

@@ -11,7 +11,10 @@ jest.mock('expo-file-system', () => ({
   Paths: { cache: 'file:///cache' },
   File: function File(folder, name) {
     this.uri = `${folder}/${name}`;
-    this.create = () => globalThis.device.files.set(this.uri, null);
+    this.create = ({ overwrite = false } = {}) => {
+      if (!overwrite && globalThis.device.files.has(this.uri)) throw new Error('File exists');
+      globalThis.device.files.set(this.uri, null);
+    };
     this.write = (content, { encoding }) =>
       globalThis.device.files.set(this.uri, { content, encoding });
   },

@@ -1,63 +1,209 @@
+/** @jest-environment @shopify/react-native-skia/jestEnv.js */
 import { startApp } from '../../../test/app';
+import '../../../test/fakes/skia';
 import { distinctHexes } from '../../../test/random';
+import { readSheet, sheetOf } from '../../../test/sheetPixels';
 import { withPalette, withPro } from '../../../test/stored';
 
-// Skia's real drawing is tested in utils/export and in the browser.
-jest.mock('../../services/sheets', () => ({
-  renderSheet: (_, index) => globalThis.device.draw(index),
-}));
+const FRAME_MS = 17;
+const FOUR_SHEETS = distinctHexes(74, 4);
+
+const never = () => new Promise(() => {});
+const drawings = () => device.skia.api.Surface.Make.mock.calls.length;
+const hexesOn = (png) => readSheet(Buffer.from(png, 'base64')).swatches.map(({ hex }) => hex);
+const printed = () => device.print.mock.lastCall[0].html.match(/(?<=base64,)[^"]+/g);
+const isDisabled = (app, id) => app.get(id).props.accessibilityState.disabled;
+
+// Jest's own frames take no time, so that nothing could happen between two of them.
+beforeEach(() => {
+  globalThis.requestAnimationFrame = (callback) => setTimeout(callback, FRAME_MS);
+});
 
 async function openExport(hexes = ['#3A7BD5']) {
-  device.draw = jest.fn(async (index) => `PNG${index}`);
   const app = await startApp({ ...withPro(), ...withPalette('My/Brand', hexes) });
   await app.tap('tab-archive', 'segment-palettes', 'palette-card', 'export-palette');
   return app;
 }
 
-test('a text format is copied and shared as previewed, and loads no Skia', async () => {
-  const app = await openExport();
-  await app.tap('format-css', 'copy-export', 'share');
-  const css = ':root {\n  --color-1: #3A7BD5;\n}';
-  expect([app.text('text-preview'), device.clipboard.text]).toEqual([css, css]);
-  expect([...device.files]).toEqual([
-    ['file:///cache/My-Brand.css', { content: `${css}\n`, encoding: 'utf8' }],
-  ]);
-  expect(device.share).toHaveBeenCalledWith('file:///cache/My-Brand.css', {
-    mimeType: 'text/css',
-    UTI: 'public.css',
+/** Taps each control, and waits for the drawing that follows. */
+async function tapAndWait(app, ...ids) {
+  for (const id of ids) {
+    await app.tap(id);
+    await app.wait(1000);
+  }
+}
+
+async function openSheets(hexes) {
+  const app = await openExport(hexes);
+  await tapAndWait(app, 'format-png');
+  return app;
+}
+
+describe('text', () => {
+  test('is copied and shared as previewed, again and again, and starts no Skia', async () => {
+    const app = await openExport();
+    await tapAndWait(app, 'format-css', 'copy-export', 'share', 'share');
+    const css = ':root {\n  --color-1: #3A7BD5;\n}';
+    expect([app.text('text-preview'), device.clipboard.text]).toEqual([css, css]);
+    const file = 'file:///cache/My-Brand.css';
+    expect([...device.files]).toEqual([[file, { content: `${css}\n`, encoding: 'utf8' }]]);
+    expect(device.share.mock.calls).toEqual(
+      Array(2).fill([file, { mimeType: 'text/css', UTI: 'public.css' }]),
+    );
+    expect(device.skia.install).not.toHaveBeenCalled();
   });
-  expect(device.draw).not.toHaveBeenCalled();
+
+  test('says that it scrolls sideways only while it does', async () => {
+    const app = await openExport();
+    const layOut = (textWidth) => {
+      const layout = { width: 358, height: 100 };
+      app.fireEvent(app.get('text-scroller'), 'layout', { nativeEvent: { layout } });
+      app.fireEvent(app.get('text-scroller'), 'contentSizeChange', textWidth, 100);
+      return app.queryByTestId('scroll-hint', { includeHiddenElements: true }) !== null;
+    };
+    expect([layOut(358), layOut(600)]).toEqual([false, true]);
+  });
 });
 
-test('only the sheet on screen is drawn and shared, and Print takes them all', async () => {
-  const app = await openExport(distinctHexes(50, 4));
-  await app.tap('format-png', 'next-sheet', 'share');
-  expect(device.draw.mock.calls).toEqual([[0], [1]]);
-  expect([...device.files]).toEqual([
-    ['file:///cache/My-Brand-2.png', { content: 'PNG1', encoding: 'base64' }],
-  ]);
-  await app.tap('print');
-  expect(device.print.mock.calls[0][0].html.match(/PNG\d/g)).toEqual(['PNG0', 'PNG1', 'PNG2']);
+describe('the sheet', () => {
+  test('on screen is the only one drawn, and the one shared', async () => {
+    const app = await openSheets(FOUR_SHEETS);
+    await tapAndWait(app, 'next-sheet', 'share');
+    expect(drawings()).toBe(2);
+    const { content, encoding } = device.files.get('file:///cache/My-Brand-2.png');
+    expect(readSheet(Buffer.from(content, encoding))).toEqual(sheetOf(FOUR_SHEETS.slice(24, 48)));
+    expect(app.get('sheet-preview').props.source.uri).toBe(`data:image/png;base64,${content}`);
+  });
+
+  test('and the wait for it have spoken names, and each chip says what it chooses', async () => {
+    const app = await openExport();
+    await app.tap('format-png');
+    expect(app.queryByRole('progressbar', { name: 'Drawing the sheet' })).not.toBeNull();
+    await app.wait(1000);
+    expect(app.queryByRole('img', { name: 'Sheet 1 of 1' })).not.toBeNull();
+    expect(app.get('format-png').props.accessibilityHint).toBe('Format');
+  });
+
+  const FAULTS = {
+    'Skia never reads the font': [
+      ({ Data }) => Data.fromURI.mockImplementationOnce(never),
+      /timed out/,
+    ],
+    'the font is empty': [
+      ({ Data }) => Data.fromURI.mockResolvedValueOnce(Data.fromBytes(new Uint8Array(8))),
+      /No font/,
+    ],
+    'there is no memory to draw in': [
+      ({ Surface }) => Surface.Make.mockReturnValueOnce(null),
+      /null/,
+    ],
+  };
+
+  test.each(Object.keys(FAULTS))('offers Retry when %s', async (fault) => {
+    const [cause, logged] = FAULTS[fault];
+    cause(device.skia.api);
+    const app = await openSheets();
+    await app.wait(15000);
+    expect(app.queryByText("Couldn't draw the sheet")).not.toBeNull();
+    expect(app.spoken()).toContain("Couldn't draw the sheet");
+    expect(device.log).toEqual([expect.stringMatching(logged)]);
+    expect([isDisabled(app, 'share'), isDisabled(app, 'print')]).toEqual([true, true]);
+    await tapAndWait(app, 'redraw', 'print');
+    expect(printed().map(hexesOn)).toEqual([['#3A7BD5']]);
+  });
 });
 
-test('a cancelled print is no error, but a failed print or share says so', async () => {
-  const app = await openExport();
-  device.print.mockRejectedValueOnce({ code: 'ERR_PRINT_INCOMPLETE' });
-  await app.tap('format-png', 'print');
-  expect(app.has('toast')).toBe(false);
-  device.print.mockRejectedValueOnce(new Error('No printer'));
-  await app.tap('print');
-  expect(app.text('toast')).toBe("Couldn't printNo printer");
-  device.share.mockRejectedValueOnce(new Error('No room'));
-  await app.tap('share');
-  expect(app.text('toast')).toBe("Couldn't shareNo room");
+describe('Print', () => {
+  test('draws one sheet a frame, shows how far it is, and reuses the preview', async () => {
+    const app = await openSheets(FOUR_SHEETS);
+    await tapAndWait(app, 'next-sheet');
+    await app.tap('print');
+    const steps = new Map();
+    for (let ms = 0; ms < 1000 && app.has('print-progress'); ms++) {
+      steps.set(app.text('print-progress'), steps.get(app.text('print-progress')) ?? drawings());
+      await app.wait();
+    }
+    expect([...steps]).toEqual([
+      ['Preparing sheet 1 of 4', 2],
+      ['Preparing sheet 3 of 4', 3],
+      ['Preparing sheet 4 of 4', 4],
+    ]);
+    expect(app.spoken()).toContain('Preparing 4 sheets');
+    expect([drawings(), printed().flatMap(hexesOn)]).toEqual([5, FOUR_SHEETS]);
+  });
+
+  test.each(['cancel-print', 'close'])('stops drawing and prints nothing after %s', async (id) => {
+    const app = await openSheets(FOUR_SHEETS);
+    await app.tap('print', id);
+    expect(app.has('print-progress')).toBe(false);
+    await app.wait(1000);
+    expect(drawings()).toBe(2);
+    expect([device.print.mock.calls, app.has('toast')]).toEqual([[], false]);
+  });
+
+  test('can be cancelled as the last sheet is drawn', async () => {
+    const app = await openSheets(FOUR_SHEETS.slice(0, 25));
+    await app.tap('print');
+    for (let ms = 0; ms < 2 * FRAME_MS && drawings() < 2; ms++) await app.wait();
+    await tapAndWait(app, 'cancel-print');
+    expect([drawings(), device.print.mock.calls]).toEqual([2, []]);
+  });
+
+  test('straight after Cancel prints once, and keeps its progress on screen', async () => {
+    const app = await openSheets(FOUR_SHEETS);
+    await app.tap('print', 'cancel-print', 'print');
+    for (let ms = 0; ms < 1000 && device.print.mock.calls.length === 0; ms++) {
+      expect(app.has('print-progress')).toBe(true);
+      await app.wait();
+    }
+    await app.wait(1000);
+    expect(device.print).toHaveBeenCalledTimes(1);
+  });
+
+  // No palette is this large; it stands for a selection.
+  test.each([
+    [1200, false],
+    [1201, true],
+  ])('of %d colors is refused from the start: %s', async (count, isRefused) => {
+    const app = await openExport(distinctHexes(count, 1));
+    await app.tap('format-png');
+    expect(app.queryByText(/^Print takes up to 1,200 colors/) !== null).toBe(isRefused);
+    await app.wait(1000);
+    expect([isDisabled(app, 'print'), isDisabled(app, 'share')]).toEqual([isRefused, false]);
+  });
+
+  test('says so when a later sheet cannot be drawn, and prints no part', async () => {
+    const app = await openSheets(FOUR_SHEETS);
+    device.skia.api.Surface.Make.mockReturnValueOnce(null);
+    await tapAndWait(app, 'print');
+    expect(app.text('toast')).toMatch(/^Couldn't print/);
+    expect([device.print.mock.calls, isDisabled(app, 'print')]).toEqual([[], false]);
+  });
+
+  test('closed without printing is no failure', async () => {
+    const app = await openSheets();
+    device.print.mockRejectedValueOnce({ code: 'ERR_PRINT_INCOMPLETE' });
+    await tapAndWait(app, 'print');
+    expect([device.print.mock.calls.length, app.has('toast'), device.log]).toEqual([1, false, []]);
+  });
 });
 
-test('a sheet that could not be drawn can be tried again', async () => {
-  const app = await openExport();
-  device.draw.mockRejectedValueOnce(new Error('No memory'));
-  await app.tap('format-png');
-  expect(app.get('print').props.accessibilityState.disabled).toBe(true);
-  await app.tap('redraw');
-  expect(app.get('sheet-preview').props.source.uri).toBe('data:image/png;base64,PNG0');
+describe.each(['print', 'share'])('the %s dialog', (action) => {
+  test('fails in plain words, and its cause is logged', async () => {
+    const app = await openSheets();
+    device[action].mockRejectedValueOnce(new Error('NSCocoaErrorDomain 4097'));
+    await tapAndWait(app, action);
+    expect(app.text('toast')).toMatch(new RegExp(`^Couldn't ${action}.*try again`, 'i'));
+    expect(app.text('toast')).not.toContain('NSCocoa');
+    expect(device.log).toEqual([expect.stringContaining('NSCocoaErrorDomain 4097')]);
+  });
+
+  test('that does not answer gives the buttons back, with no false alarm', async () => {
+    const app = await openSheets();
+    device[action].mockImplementationOnce(never);
+    await tapAndWait(app, action);
+    expect(isDisabled(app, action)).toBe(true);
+    await app.wait(20000);
+    expect([isDisabled(app, action), app.has('toast')]).toEqual([false, false]);
+  });
 });

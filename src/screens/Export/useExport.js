@@ -1,87 +1,79 @@
-import { useEffect, useMemo, useState } from 'react';
+import pTimeout from 'p-timeout';
+import { useMemo, useState } from 'react';
 import { useCopy } from '../../hooks/useCopy';
+import { logFailure } from '../../services/log';
 import { showProblem } from '../../services/notices';
 import { printHtml } from '../../services/print';
 import { shareFile } from '../../services/share';
-import { renderSheet } from '../../services/sheets';
 import { colorOfHex } from '../../utils/color/specimen';
 import { fileNameFor } from '../../utils/export/fileName';
 import { EXPORT_FORMATS } from '../../utils/export/formats';
 import { printPage } from '../../utils/export/printPage';
-import { sheetCount } from '../../utils/export/sheet';
 import { counted } from '../../utils/wording';
+import { useAllSheets } from './useAllSheets';
+import { useSheet } from './useSheet';
 
-/** Draws only the sheet being looked at. `png` and `hasFailed` are both unset while it does. */
-function useSheet(colors, isWanted) {
-  const [request, setRequest] = useState({ index: 0 });
-  const [drawn, setDrawn] = useState(null);
-  const isCurrent = drawn?.request === request;
+/**
+ * The buttons come back after this long. It is no failure: the system's dialogs answer only when
+ * the user closes them.
+ */
+const DIALOG_PATIENCE_MS = 20000;
 
-  useEffect(() => {
-    if (!isWanted || isCurrent) return undefined;
-    let isStale = false;
-    const keep = (result) => isStale || setDrawn({ request, ...result });
-    renderSheet(colors, request.index).then(
-      (png) => keep({ png }),
-      () => keep({ hasFailed: true }),
-    );
-    return () => {
-      isStale = true;
-    };
-  }, [colors, isWanted, isCurrent, request]);
+const failed = (task, title, advice) => (error) => {
+  logFailure(task, error);
+  showProblem(title, advice);
+};
 
-  return {
-    index: request.index,
-    count: sheetCount(colors.length),
-    png: isCurrent ? drawn.png : undefined,
-    hasFailed: isCurrent && drawn.hasFailed,
-    turnTo: (index) => setRequest({ index }),
-  };
-}
+const REPORT_FAILURE = {
+  share: failed(
+    'Sharing',
+    "Couldn't share",
+    'Check that this device has free space, and try again.',
+  ),
+  print: failed('Printing', "Couldn't print", 'Try again, or share the sheet to another app.'),
+};
 
 export function useExport({ title, hexes }) {
-  const colors = useMemo(() => hexes.map(colorOfHex), [hexes]);
+  const subject = useMemo(() => ({ title, colors: hexes.map(colorOfHex) }), [title, hexes]);
   const [formatId, setFormatId] = useState('hex');
   const [busyWith, setBusyWith] = useState(null);
-  const { label, write, extension, mimeType, uti } = EXPORT_FORMATS[formatId];
-  const text = useMemo(() => write?.(colors, title), [write, colors, title]);
-  const sheet = useSheet(colors, !write);
+  const { kind, label, write, extension, mimeType, uti } = EXPORT_FORMATS[formatId];
+  const isText = kind === 'text';
+  const text = useMemo(() => (isText ? write(subject) : null), [isText, write, subject]);
+  const sheet = useSheet(subject, kind === 'sheet');
+  const { drawAll, progress } = useAllSheets(subject, sheet);
   const { copy } = useCopy(formatId);
 
-  const job = (verb, work) => async () => {
-    setBusyWith(verb);
-    try {
-      await work();
-    } catch (error) {
-      showProblem(`Couldn't ${verb}`, error.message);
-    } finally {
-      setBusyWith(null);
-    }
-  };
+  async function stayBusy(action, dialog) {
+    setBusyWith(action);
+    const answer = dialog.catch(REPORT_FAILURE[action]);
+    await pTimeout(answer, { milliseconds: DIALOG_PATIENCE_MS, message: false });
+    setBusyWith(null);
+  }
 
-  const share = job('share', () =>
-    shareFile({
-      name: fileNameFor(title, extension, !write && sheet.count > 1 ? sheet.index + 1 : null),
-      content: write ? `${text}\n` : sheet.png,
-      encoding: write ? 'utf8' : 'base64',
-      mimeType,
-      uti,
-    }),
-  );
+  function share() {
+    const part = !isText && sheet.count > 1 ? sheet.index + 1 : null;
+    const body = isText
+      ? { content: `${text}\n`, encoding: 'utf8' }
+      : { content: sheet.png, encoding: 'base64' };
+    const name = fileNameFor(title, extension, part);
+    stayBusy('share', shareFile({ name, ...body, mimeType, uti }));
+  }
 
-  const print = job('print', async () => {
-    const sheets = [];
-    while (sheets.length < sheet.count) sheets.push(await renderSheet(colors, sheets.length));
-    await printHtml(printPage(sheets));
-  });
+  async function print() {
+    const sheets = await drawAll().catch(REPORT_FAILURE.print);
+    if (sheets) stayBusy('print', printHtml(printPage(sheets)));
+  }
 
   return {
     formatId,
     setFormatId,
+    isText,
     text,
     sheet,
+    progress,
     busyWith,
-    copyText: () => copy(label, text, counted(colors.length, 'color')),
+    copyText: () => copy(label, text, counted(hexes.length, 'color')),
     share,
     print,
   };

@@ -1,14 +1,14 @@
 import { codeText, exactHsl } from '../color/forms';
 import { swiftSource } from './swift';
 
-const hexList = (colors) => colors.map((color) => codeText(color, 'hex')).join('\n');
+const hexList = ({ colors }) => colors.map((color) => codeText(color, 'hex')).join('\n');
 
-function cssVariables(colors) {
+function cssVariables({ colors }) {
   const lines = colors.map((color, index) => `  --color-${index + 1}: ${codeText(color, 'hex')};`);
   return `:root {\n${lines.join('\n')}\n}`;
 }
 
-function jsonList(colors) {
+function jsonList({ colors }) {
   const lines = colors.map((color) => {
     const { name, hex, r, g, b } = color;
     return `  ${JSON.stringify({ name, hex, rgb: [r, g, b], hsl: exactHsl(color) })}`;
@@ -16,9 +16,13 @@ function jsonList(colors) {
   return `[\n${lines.join(',\n')}\n]`;
 }
 
-/** A text format has `write(colors, title)`. `uti` is the file's type on iOS. */
+/**
+ * `kind` is `text`, which `write({ title, colors })` makes, or `sheet`, which is drawn as pictures.
+ * `uti` is the file's type on iOS.
+ */
 export const EXPORT_FORMATS = {
   hex: {
+    kind: 'text',
     label: 'Hex list',
     extension: 'txt',
     mimeType: 'text/plain',
@@ -26,6 +30,7 @@ export const EXPORT_FORMATS = {
     write: hexList,
   },
   css: {
+    kind: 'text',
     label: 'CSS',
     extension: 'css',
     mimeType: 'text/css',
@@ -33,6 +38,7 @@ export const EXPORT_FORMATS = {
     write: cssVariables,
   },
   swiftui: {
+    kind: 'text',
     label: 'SwiftUI',
     extension: 'swift',
     mimeType: 'text/plain',
@@ -40,11 +46,18 @@ export const EXPORT_FORMATS = {
     write: swiftSource,
   },
   json: {
+    kind: 'text',
     label: 'JSON',
     extension: 'json',
     mimeType: 'application/json',
     uti: 'public.json',
     write: jsonList,
   },
-  png: { label: 'PNG sheet', extension: 'png', mimeType: 'image/png', uti: 'public.png' },
+  png: {
+    kind: 'sheet',
+    label: 'PNG sheet',
+    extension: 'png',
+    mimeType: 'image/png',
+    uti: 'public.png',
+  },
 };

@@ -4,8 +4,23 @@ import { colorOfHex } from '../color/specimen';
 import { fileNameFor } from './fileName';
 import { EXPORT_FORMATS } from './formats';
 
-const colors = ['#3A7BD5', '#029386', '#029387'].map(colorOfHex);
-const written = (format, title = 'Brand', of = colors) => EXPORT_FORMATS[format].write(of, title);
+const COLORS = [
+  { ...colorOfHex('#3A7BD5'), name: 'Dark Sky Blue' },
+  { ...colorOfHex('#029386'), name: 'Teal' },
+  { ...colorOfHex('#029387'), name: 'Teal' },
+];
+const written = (format, title = 'Brand', colors = COLORS) =>
+  EXPORT_FORMATS[format].write({ title, colors });
+const swiftType = (title) => written('swiftui', title, []).match(/^enum (.*) \{$/mu)[1];
+
+// `identifier-head` and `identifier-character`, from the grammar in The Swift Programming Language.
+const HEAD = `41-5A 5F 61-7A A8 AA AD AF B2-B5 B7-BA BC-BE C0-D6 D8-F6 F8-2FF 370-167F 1681-180D
+  180F-1DBF 1E00-1FFF 200B-200D 202A-202E 203F-2040 2054 2060-20CF 2100-218F 2460-24FF 2776-2793
+  2C00-2DFF 2E80-2FFF 3004-3007 3021-302F 3031-D7FF F900-FD3D FD40-FDCF FDF0-FE1F FE30-FE44
+  FE47-FFFD 10000-1FFFD 20000-2FFFD 30000-3FFFD`;
+const CHARACTER = `${HEAD} 30-39 300-36F 1DC0-1DFF 20D0-20FF FE20-FE2F`;
+const anyOf = (ranges) => `[${ranges.replace(/(\w+)\s*/g, '\\u{$1}')}]`;
+const SWIFT_IDENTIFIER = new RegExp(`^${anyOf(HEAD)}${anyOf(CHARACTER)}*$`, 'u');
 
 // The reserved words that begin with a small letter, from The Swift Programming Language.
 const SWIFT_KEYWORDS = `associatedtype borrowing class consuming deinit enum extension fileprivate
@@ -46,21 +61,44 @@ enum BrandPalette {
 });
 
 test('every color name, twice over, makes a distinct Swift identifier', () => {
-  const all = [...namedColors, ...namedColors].map(({ hex }) => colorOfHex(hex));
-  const names = written('swiftui', 'All', all).match(/(?<=static let )[a-z][A-Za-z]*2?(?= = )/g);
+  const all = [...namedColors, ...namedColors].map(({ hex, name }) => ({
+    ...colorOfHex(hex),
+    name,
+  }));
+  const names = written('swiftui', 'All', all).match(/(?<=static let )[a-z][A-Za-z0-9]*(?= = )/g);
   expect(new Set(names).size).toBe(all.length);
   expect(names.filter((name) => SWIFT_KEYWORDS.includes(name))).toEqual([]);
 });
 
 test.each([
-  ['café crème', 'CafeCremePalette'],
+  ['café cre\u0300me', 'CaféCrèmePalette'],
+  ['Straße Ørsted Łódź', 'StraßeØrstedŁódźPalette'],
+  ['日本の色', '日本の色Palette'],
+  ['Синий цвет', 'СинийЦветPalette'],
+  ['नीला रंग', 'नीलारंगPalette'],
+  ['ブルー・グレー（２）', 'ブルーグレー2Palette'],
+  ['𠮷野', '𠮷野Palette'],
   ["Mia's palette", 'MiasPalette'],
   ['2027', 'Palette2027'],
-  ['色🎨', 'Palette'],
+  ['色🎨', '色Palette'],
+  ['🎨', 'Palette'],
   ['Color', 'ColorPalette'],
   ['} print("x") //', 'PrintXPalette'],
 ])('the title %s names the Swift type %s', (title, type) => {
-  expect(written('swiftui', title)).toContain(`\nenum ${type} {\n`);
+  expect(swiftType(title)).toBe(type);
+});
+
+test('every character makes a Swift identifier, in which it is visible, and kept if a letter', () => {
+  const faults = [];
+  for (let code = 0; code < 0x32400; code++) {
+    const character = String.fromCodePoint(code);
+    const type = swiftType(character);
+    const isInvisible = (text) => /\p{Default_Ignorable_Code_Point}/u.test(text);
+    const isLetter = /[\p{Lu}\p{Ll}\p{Lo}]/u.test(character.normalize('NFKC'));
+    const isLost = isLetter && type === 'Palette' && !isInvisible(character);
+    if (isLost || isInvisible(type) || !SWIFT_IDENTIFIER.test(type)) faults.push(code.toString(16));
+  }
+  expect(faults).toEqual([]);
 });
 
 test.each([
@@ -79,7 +117,7 @@ test('no title breaks out of a Swift type or a file name', () => {
   );
   fc.assert(
     fc.property(titles, (title) => {
-      expect(written('swiftui', title).split('\n')[2]).toMatch(/^enum [A-Z][A-Za-z0-9]* \{$/);
+      expect(swiftType(title)).toMatch(SWIFT_IDENTIFIER);
       const name = fileNameFor(title, 'css');
       expect(name).toMatch(/^[^./\\\s#?%]+\.css$/);
       expect(Buffer.byteLength(name)).toBeLessThan(255);

@@ -1,3 +1,9 @@
+import { SHEET } from './sheet';
+
+/** The sheets go to print as one document, and Android's WebView loads none over 20 MiB. */
+export const PRINT_MAX_SHEETS = 50;
+export const PRINT_MAX_COLORS = PRINT_MAX_SHEETS * SHEET.capacity;
+
 export const pngUri = (base64) => `data:image/png;base64,${base64}`;
 
 // At 88% of the width, a sheet fits the height of both A4 and US Letter.

@@ -8,16 +8,22 @@ const GUTTER = 24;
 const GRID_TOP = 130;
 const ROW_PITCH = 263;
 const SWATCH_HEIGHT = 134;
+const NAME_SIZE = 22;
+const CODE_SIZE = 17;
 const SWATCH_WIDTH = (SHEET.width - 2 * MARGIN - (SHEET.columns - 1) * GUTTER) / SHEET.columns;
 
 export const sheetCount = (colorCount) => Math.ceil(colorCount / SHEET.capacity);
 
+/** Glyph 0 is the box that a font draws for a character it lacks. */
+const headingFor = (title, font) =>
+  font.getGlyphIDs(title).includes(0) ? 'Random Color Generator' : title;
+
 /** Draws sheet `index` (from 0) of the colors with the given Skia API. Returns a base64 PNG. */
-export function drawSheet(Skia, typeface, colors, index) {
+export function drawSheet({ Skia, typeface }, { title, colors }, index) {
   const surface = Skia.Surface.Make(SHEET.width, SHEET.height);
   const canvas = surface.getCanvas();
   const paint = Skia.Paint();
-  const [large, small] = [22, 18].map((size) => Skia.Font(typeface, size));
+  const [large, small] = [NAME_SIZE, CODE_SIZE].map((size) => Skia.Font(typeface, size));
   const inked = (hex) => {
     paint.setColor(Skia.Color(hex));
     return paint;
@@ -29,7 +35,7 @@ export function drawSheet(Skia, typeface, colors, index) {
     );
 
   canvas.clear(Skia.Color(THEME.card));
-  const heading = `Random Color Generator · sheet ${index + 1} of ${sheetCount(colors.length)}`;
+  const heading = `${headingFor(title, large)} · sheet ${index + 1} of ${sheetCount(colors.length)}`;
   canvas.drawText(heading, MARGIN, 96, inked(THEME.secondary), large);
 
   colors.slice(index * SHEET.capacity, (index + 1) * SHEET.capacity).forEach((color, place) => {

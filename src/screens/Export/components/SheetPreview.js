@@ -1,28 +1,49 @@
-import { ActivityIndicator, Image, StyleSheet, Text, View } from 'react-native';
+import { memo } from 'react';
+import { Image, Text, View } from 'react-native';
 import { Button } from '../../../components/Button';
 import { IconButton } from '../../../components/IconButton';
 import { Prompt } from '../../../components/Prompt';
-import { CARD, ROW, THEME, TYPE } from '../../../constants/tokens';
-import { pngUri } from '../../../utils/export/printPage';
-import { SHEET } from '../../../utils/export/sheet';
+import { Spinner } from '../../../components/Spinner';
+import { PRINT_MAX_COLORS, PRINT_MAX_SHEETS, pngUri } from '../../../utils/export/printPage';
+import { styles } from '../styles';
 
-export function SheetPreview({ index, count, png, hasFailed, turnTo }) {
+// Memoized, because a sheet's address is the whole picture.
+const Paper = memo(function Paper({ name, png }) {
+  return (
+    <View style={styles.paper}>
+      {png ? (
+        <Image
+          testID="sheet-preview"
+          accessible
+          role="img"
+          aria-label={name}
+          source={{ uri: pngUri(png) }}
+          style={styles.sheet}
+        />
+      ) : (
+        <Spinner label="Drawing the sheet" />
+      )}
+    </View>
+  );
+});
+
+export function SheetPreview({ index, count, png, problem, isPrintable, turnTo }) {
   const name = `Sheet ${index + 1} of ${count}`;
-  if (hasFailed) {
-    return (
-      <Prompt icon="alert-circle-outline" title="Couldn't draw the sheet">
-        <Button testID="redraw" title="Retry" onPress={() => turnTo(index)} />
-      </Prompt>
-    );
-  }
   return (
     <>
+      {!isPrintable && (
+        <Text testID="print-limit" style={styles.note}>
+          Print takes up to {PRINT_MAX_COLORS.toLocaleString('en-US')} colors ({PRINT_MAX_SHEETS}{' '}
+          sheets). Select fewer, or share one sheet at a time.
+        </Text>
+      )}
       {count > 1 && (
         <View style={styles.pager}>
           <IconButton
             testID="previous-sheet"
             icon="chevron-back"
             label="Previous sheet"
+            repeats
             disabled={index === 0}
             onPress={() => turnTo(index - 1)}
           />
@@ -31,36 +52,19 @@ export function SheetPreview({ index, count, png, hasFailed, turnTo }) {
             testID="next-sheet"
             icon="chevron-forward"
             label="Next sheet"
+            repeats
             disabled={index === count - 1}
             onPress={() => turnTo(index + 1)}
           />
         </View>
       )}
-      <View style={styles.paper}>
-        {png ? (
-          <Image
-            testID="sheet-preview"
-            accessible
-            accessibilityLabel={name}
-            source={{ uri: pngUri(png) }}
-            style={StyleSheet.absoluteFill}
-          />
-        ) : (
-          <ActivityIndicator aria-label="Drawing the sheet" color={THEME.accent} />
-        )}
-      </View>
+      {problem ? (
+        <Prompt icon="alert-circle-outline" title={problem}>
+          <Button testID="redraw" title="Retry" onPress={() => turnTo(index)} />
+        </Prompt>
+      ) : (
+        <Paper name={name} png={png} />
+      )}
     </>
   );
 }
-
-const styles = StyleSheet.create({
-  pager: ROW,
-  place: { ...TYPE.body, flex: 1, textAlign: 'center' },
-  paper: {
-    ...CARD,
-    borderRadius: 0,
-    width: '100%',
-    aspectRatio: SHEET.width / SHEET.height,
-    justifyContent: 'center',
-  },
-});

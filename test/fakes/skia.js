@@ -1,0 +1,32 @@
+// Skia's native module, backed by the CanvasKit of the library's own Jest environment. A test file
+// that imports this needs `@jest-environment @shopify/react-native-skia/jestEnv.js`.
+import { readFileSync } from 'node:fs';
+import { JsiSkApi } from '@shopify/react-native-skia/lib/commonjs/skia/web';
+
+const FILES = { 'file:///cache/font.ttf': 'assets/fonts/JetBrainsMono-Medium.ttf' };
+
+beforeEach(() => {
+  const api = JsiSkApi(globalThis.CanvasKit);
+  // As on a phone, this never rejects: a file that is not there reads as empty.
+  jest
+    .spyOn(api.Data, 'fromURI')
+    .mockImplementation(async (uri) =>
+      api.Data.fromBytes(uri in FILES ? readFileSync(FILES[uri]) : new Uint8Array()),
+    );
+  jest.spyOn(api.Surface, 'Make');
+  delete globalThis.SkiaApi;
+  device.skia = {
+    api,
+    install: jest.fn(() => {
+      globalThis.SkiaApi = api;
+      return true;
+    }),
+  };
+});
+
+jest.mock('@shopify/react-native-skia/src/specs/NativeSkiaModule', () => globalThis.device.skia);
+jest.mock('expo-asset', () => ({
+  Asset: {
+    fromModule: () => ({ downloadAsync: async () => ({ localUri: 'file:///cache/font.ttf' }) }),
+  },
+}));
