@@ -1,4 +1,5 @@
 import { startApp } from '../../../test/app';
+import { distinctHexes } from '../../../test/random';
 import { withHistory, withPro, withSaved } from '../../../test/stored';
 
 const start = (more) => startApp({ ...withPro(), ...withHistory('#112233', '#3A7BD5'), ...more });
@@ -252,4 +253,15 @@ test('a form that fails to copy is offered to select, and ends an earlier confir
   await app.tap('code-hex', 'forms-rgb', 'form-rgb-css');
   expect(app.queryByText(/Copied/, { includeHiddenElements: true })).toBeNull();
   expect(app.text('manual-copy')).toBe('rgb(58, 123, 213)');
+});
+
+test('Export offers its text to select too, unless it is too long for that', async () => {
+  const app = await start(withSaved(distinctHexes(300, 1)));
+  device.clipboard.script = [{ fails: 'false' }, { fails: 'false' }];
+  await app.tap('tab-archive', 'select', 'select-all', 'export-selection', 'copy-export');
+  expect(app.text('manual-copy').split('\n')).toEqual(distinctHexes(300, 1).reverse());
+  await app.tap('format-swiftui');
+  expect(app.has('manual-copy')).toBe(false);
+  await app.tap('copy-export');
+  expect(app.getByText(/too long to select by hand/)).toBeTruthy();
 });

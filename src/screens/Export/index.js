@@ -1,4 +1,5 @@
 import { Chips } from '../../components/Chips';
+import { ManualCopy } from '../../components/ManualCopy';
 import { Page, PageBody } from '../../components/Page';
 import { EXPORT_FORMATS } from '../../utils/export/formats';
 import { counted } from '../../utils/wording';
@@ -13,7 +14,10 @@ export function ExportScreen({ route }) {
     useExport(route.params);
 
   const actions = isText ? (
-    <TextActions busyWith={busyWith} onShare={share} onCopy={copyText} />
+    <>
+      <ManualCopy subject={formatId} />
+      <TextActions busyWith={busyWith} onShare={share} onCopy={copyText} />
+    </>
   ) : (
     <SheetActions sheet={sheet} busyWith={busyWith} onShare={share} onPrint={print} />
   );

@@ -1,6 +1,6 @@
 import { useEffect, useRef, useState } from 'react';
-import { AccessibilityInfo } from 'react-native';
 import { afterNextFrame, renderSheet } from '../../services/sheets';
+import { speak } from '../../services/speech';
 
 /**
  * `drawAll()` gives every sheet, reusing the one `shown`, or null if it is cancelled or the screen
@@ -20,8 +20,7 @@ export function useAllSheets(subject, shown) {
   async function drawAll() {
     const job = new AbortController();
     running.current = job;
-    if (shown.count > 1)
-      AccessibilityInfo.announceForAccessibility(`Preparing ${shown.count} sheets`);
+    if (shown.count > 1) speak(`Preparing ${shown.count} sheets`);
     const sheets = [];
     try {
       for (let index = 0; index < shown.count && !job.signal.aborted; index++) {

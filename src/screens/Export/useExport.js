@@ -1,10 +1,10 @@
 import pTimeout from 'p-timeout';
 import { useMemo, useState } from 'react';
-import { useCopy } from '../../hooks/useCopy';
 import { logFailure } from '../../services/log';
 import { showProblem } from '../../services/notices';
 import { printHtml } from '../../services/print';
 import { shareFile } from '../../services/share';
+import { copy } from '../../stores/copying';
 import { colorOfHex } from '../../utils/color/specimen';
 import { fileNameFor } from '../../utils/export/fileName';
 import { EXPORT_FORMATS } from '../../utils/export/formats';
@@ -42,7 +42,6 @@ export function useExport({ title, hexes }) {
   const text = useMemo(() => (isText ? write(subject) : null), [isText, write, subject]);
   const sheet = useSheet(subject, kind === 'sheet');
   const { drawAll, progress } = useAllSheets(subject, sheet);
-  const { copy } = useCopy(formatId);
 
   async function stayBusy(action, dialog) {
     setBusyWith(action);

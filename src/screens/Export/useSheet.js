@@ -1,7 +1,7 @@
 import { useEffect, useState } from 'react';
-import { AccessibilityInfo } from 'react-native';
 import { logFailure } from '../../services/log';
 import { renderSheet } from '../../services/sheets';
+import { speak } from '../../services/speech';
 import { PRINT_MAX_SHEETS } from '../../utils/export/printPage';
 import { sheetCount } from '../../utils/export/sheet';
 
@@ -22,7 +22,7 @@ export function useSheet(subject, isWanted) {
         logFailure('Drawing a sheet', error);
         if (isStale) return;
         setDrawn({ request, problem: PROBLEM });
-        AccessibilityInfo.announceForAccessibility(PROBLEM);
+        speak(PROBLEM);
       },
     );
     return () => {

@@ -1,3 +1,0 @@
-import { copy } from '../stores/copying';
-
-export const useCopy = () => ({ copy });
