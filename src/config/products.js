@@ -6,3 +6,8 @@ export const PLANS = [
 ];
 
 export const planOf = (productId) => PLANS.find((plan) => plan.productId === productId);
+
+export const isSubscriptionPlan = (productId) => !!planOf(productId)?.period;
+
+/** A plan's place in PLANS. */
+export const rankOf = (productId) => PLANS.indexOf(planOf(productId));

@@ -10,3 +10,9 @@ export const PALETTE_NAME_MAX = 40;
 export const ARCHIVE_PAGE_SIZE = 100;
 
 export const OFFLINE_ALLOWANCE_MS = 7 * DAY_MS;
+
+/** For this long after a payment, a store's list that lacks it is taken to be out of date. */
+export const LIST_LAG_MS = 60 * 60 * 1000;
+
+/** The App Store drops an Ask to Buy request that has gone unanswered for this long. */
+export const APPROVAL_WAIT_MS = DAY_MS;

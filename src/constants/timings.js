@@ -8,5 +8,8 @@ export const DOUBLE_TAP_MS = 350;
 /** A clipboard that has not answered by now is reported as failed. */
 export const CLIPBOARD_PATIENCE_MS = 3000;
 
-/** A store that has not answered an entitlement check by now counts as unreachable. */
+/** A store that has not answered by now counts as unreachable. */
 export const STORE_PATIENCE_MS = 10000;
+
+/** A restore gets longer, because the App Store may ask the user to sign in. */
+export const RESTORE_PATIENCE_MS = 30000;

@@ -1,68 +1,75 @@
 import { create } from 'zustand';
 import { RECORD_NAMES } from '../constants/recordNames';
-import { STORE_PATIENCE_MS } from '../constants/timings';
+import { logFailure } from '../services/log';
+import { showConfirmation } from '../services/notices';
 import { createPurchaseService } from '../services/purchases';
+import { withDeadline } from '../services/purchases/refusal';
 import {
   NEVER_CHECKED,
   afterAnswer,
-  afterSilence,
+  afterFailedCheck,
+  afterPurchase,
+  hasPlan,
   isEntitlementRecord,
 } from '../utils/entitlement';
 import { keepStored } from './keepStored';
 
 const RECORD = { name: RECORD_NAMES.entitlement, accepts: isEntitlementRecord };
 
-const service = createPurchaseService({ onChange: () => checkEntitlement() });
+export const purchaseService = createPurchaseService({
+  onChange(answer) {
+    if (answer.isPro) recordOutcome((record) => afterPurchase(record, answer, Date.now()));
+    checkEntitlement();
+  },
+});
 
-/** The local service's switches. Undefined with a real store. */
-export const { testStore, getProducts } = service;
-
-/** `busyWith` is `purchase` or `restore` while the store is at work on one. */
-export const useEntitlement = create(() => ({ ...NEVER_CHECKED, busyWith: null }));
+/** The stored record, and `checkRefusal`: why the last check failed, if it did. */
+export const useEntitlement = create(() => ({ ...NEVER_CHECKED, checkRefusal: null }));
 
 export const useIsPro = () => useEntitlement((state) => state.isPro);
 
-export const loadEntitlement = () =>
-  keepStored(useEntitlement, RECORD, ({ busyWith, ...record }) => record);
+const recordIn = (state) =>
+  Object.fromEntries(Object.keys(NEVER_CHECKED).map((field) => [field, state[field]]));
 
-// Answers can come out of order: a check that began before a purchase must not undo it.
+export const loadEntitlement = () => keepStored(useEntitlement, RECORD, recordIn);
+
+// Answers can come out of order, and one to an older question must not undo a newer one.
 let lastAsked = 0;
 let lastAnswered = 0;
 
-function adopt(answer, turn) {
-  if (turn < lastAnswered) return;
+const isOutdated = (turn) => turn < lastAnswered;
+
+/** Applies what the store has said: just now, or in answer to the question of an earlier turn. */
+export function recordOutcome(change, turn = ++lastAsked) {
+  if (isOutdated(turn)) return;
   lastAnswered = turn;
-  useEntitlement.setState(afterAnswer(answer, Date.now()));
+  const before = useEntitlement.getState();
+  const after = change(before);
+  useEntitlement.setState({ ...after, checkRefusal: null });
+  const hasCleared = before.pending && !after.pending && hasPlan(after, before.pending.productId);
+  if (hasCleared) showConfirmation('Payment approved');
 }
 
-/** Asks the store. What is stored stands until the store answers, fails or takes too long. */
+export const recordAnswer = (answer, turn) =>
+  recordOutcome((record) => afterAnswer(record, answer, Date.now()), turn);
+
+/**
+ * Asks the store, and resolves to the refusal if it gives no answer. What is stored stands until
+ * the store answers, fails or takes too long. An answer that comes after that still counts.
+ */
 export async function checkEntitlement() {
   const turn = ++lastAsked;
-  const goOffline = () => useEntitlement.setState((record) => afterSilence(record, Date.now()));
-  const deadline = setTimeout(goOffline, STORE_PATIENCE_MS);
   try {
-    adopt(await service.getEntitlement(), turn);
-  } catch {
-    goOffline();
-  } finally {
-    clearTimeout(deadline);
-  }
-}
-
-/** Resolves to `{ isPro }`, to `{ refusal }`, or to null if another request is under way. */
-async function transact(busyWith, request) {
-  if (useEntitlement.getState().busyWith) return null;
-  useEntitlement.setState({ busyWith });
-  try {
-    adopt(await request(), ++lastAsked);
-    return { isPro: useEntitlement.getState().isPro };
+    await withDeadline(purchaseService.getEntitlement().then((each) => recordAnswer(each, turn)));
+    return null;
   } catch (refusal) {
-    return { refusal };
-  } finally {
-    useEntitlement.setState({ busyWith: null });
+    logFailure('Checking Pro', refusal.cause ?? refusal);
+    if (!isOutdated(turn)) {
+      useEntitlement.setState((record) => ({
+        ...afterFailedCheck(record, Date.now(), refusal.reason === 'restricted'),
+        checkRefusal: refusal,
+      }));
+    }
+    return refusal;
   }
 }
-
-export const buyPro = (productId) => transact('purchase', () => service.purchase(productId));
-
-export const restorePro = () => transact('restore', service.restore);

@@ -1,131 +1,101 @@
-// A stand-in for expo-iap 5.8, built from its types and native source. It shows how the app
+// The native module of expo-iap 5.8, written from its Swift and Kotlin source and that of the
+// OpenIAP packages beneath it. The library's own JavaScript runs on top. It shows how the app
 // handles these shapes, not that a real store sends them.
+import { createAppStore } from './iap/appStore';
+import { createPlay } from './iap/play';
 
-const DAY = 24 * 60 * 60 * 1000;
-const PRICES = { pro_weekly: '1,49 €', pro_yearly: '12,99 €', pro_lifetime: '24,99 €' };
-const DAYS = { pro_weekly: 7, pro_yearly: 365 };
-
-const storeError = (code, message, more) => Object.assign(new Error(message), { code, ...more });
-
+/** The store account and the phone's state, which tests set and which outlive the app. */
 export function createIap(os) {
-  const isIos = os === 'ios';
-  const listeners = { updated: [], error: [] };
-  const emit = (kind, payload) => listeners[kind].forEach((listener) => listener(payload));
-
-  const store = {
-    /** `success`, `cancel`, `failure`, `pending` or `unreachable`. */
+  const iap = {
+    /** How the payment sheet ends: `success`, `cancel`, `failure` or `pending`. */
     outcome: 'success',
-    /** How a result arrives: `event`, `promise` or `both`. */
-    delivery: 'both',
-    /** False on a new install, until a restore. */
+    /** Offline there are no prices and no payments, but the phone still lists what it has seen. */
+    isOffline: false,
+    /** False while the phone has not heard of the account's purchases. */
     isSynced: true,
+    /** How many of the coming lists lag behind the newest purchase. */
+    staleLists: 0,
+    /** Native function name → ms until its answer, worked out at the call, arrives. */
+    delays: {},
     isConnected: false,
-    losesAcknowledgements: false,
     purchases: [],
+    /** The ids of purchases not yet finished or acknowledged. */
     unfinished: new Set(),
+    /** What the payment sheet was opened for. */
     requests: [],
-    restores: 0,
-    listenersAtConnect: null,
-    emit,
+    /** The native functions called and the events listened to, in order. */
+    calls: [],
 
+    /** What the phone would list now. */
+    listed() {
+      if (!iap.isSynced) return [];
+      return iap.staleLists-- > 0 ? iap.purchases.slice(0, -1) : iap.purchases;
+    },
+
+    /** Gives the account a purchase without telling the app. `fields` are the platform's own. */
     add(productId, fields) {
-      const id = String(store.purchases.length + 1);
+      const id = String(++lastId);
       const purchase = {
         id,
+        transactionId: id,
         productId,
         purchaseState: 'purchased',
         purchaseToken: `token-${id}`,
+        quantity: 1,
         transactionDate: Date.now(),
-        ...(isIos
-          ? { expirationDateIOS: DAYS[productId] ? Date.now() + DAYS[productId] * DAY : null }
-          : { isAcknowledgedAndroid: false, isSuspendedAndroid: false }),
+        ...platform.fieldsOf(productId),
         ...fields,
       };
-      store.purchases.push(purchase);
-      store.unfinished.add(id);
+      iap.purchases.push(purchase);
+      iap.unfinished.add(id);
       return purchase;
     },
+
+    /** Events reach only the running app, and later than the call that caused them. */
+    emit(event, payload) {
+      const copy = copied(payload);
+      setTimeout(() => listeners[event]?.forEach((listener) => listener(copy)), 0);
+    },
+
+    /** The native module for one run of the app. */
+    launch() {
+      listeners = {};
+      iap.isConnected = false;
+      return {
+        ...Object.fromEntries(Object.entries(platform.functions).map(bridged)),
+        addListener(event, listener) {
+          iap.calls.push(event);
+          (listeners[event] ??= []).push(listener);
+        },
+      };
+    },
   };
 
-  const isOffline = () => store.outcome === 'unreachable';
-  const needsConnection = () => {
-    if (!store.isConnected) throw storeError('not-prepared', 'Billing is not prepared');
-  };
+  let lastId = 0;
+  let listeners = {};
+  const platform = (os === 'ios' ? createAppStore : createPlay)(iap);
+  const copied = (value) => JSON.parse(JSON.stringify(value ?? null));
 
-  function product(id) {
-    const offer = (offerId) => ({
-      id: offerId,
-      basePlanIdAndroid: 'base',
-      offerTokenAndroid: `${id}-${offerId}`,
-    });
-    const offers =
-      !isIos && DAYS[id] ? { subscriptionOffers: [offer('trial'), offer('base')] } : null;
-    return { id, title: `Title of ${id}`, displayPrice: PRICES[id], platform: os, ...offers };
-  }
-
-  function decide(productId) {
-    if (isOffline()) return storeError('network-error', 'No connection');
-    if (store.outcome === 'cancel') return storeError('user-cancelled', 'User cancelled');
-    if (store.outcome === 'failure') return storeError('purchase-error', 'Card declined');
-    if (store.outcome === 'pending') {
-      return isIos
-        ? storeError('deferred-payment', 'Deferred')
-        : store.add(productId, { purchaseState: 'pending' });
-    }
-    const isOwned = !isIos && store.purchases.some((each) => each.productId === productId);
-    return isOwned ? storeError('already-owned', 'Item is already owned') : store.add(productId);
-  }
-
-  store.module = {
-    __esModule: true,
-    purchaseUpdatedListener: (listener) => listeners.updated.push(listener),
-    purchaseErrorListener: (listener) => listeners.error.push(listener),
-    async initConnection() {
-      store.listenersAtConnect ??= [listeners.updated.length, listeners.error.length];
-      return (store.isConnected = true);
-    },
-    async fetchProducts({ skus }) {
-      needsConnection();
-      if (isOffline()) throw storeError('query-product', 'No connection');
-      return skus.map(product);
-    },
-    async getAvailablePurchases({ onlyIncludeActiveItemsIOS = true } = {}) {
-      needsConnection();
-      if (isOffline() || !store.isSynced) return [];
-      const isListed = ({ expirationDateIOS }) =>
-        !onlyIncludeActiveItemsIOS || !expirationDateIOS || expirationDateIOS > Date.now();
-      return store.purchases.filter(isListed);
-    },
-    getPendingTransactionsIOS: async () =>
-      store.purchases.filter(({ id }) => store.unfinished.has(id)),
-    async restorePurchases() {
-      if (isOffline()) throw storeError('sync-error', 'No connection');
-      store.restores++;
-      store.isSynced = true;
-    },
-    async requestPurchase(args) {
-      needsConnection();
-      store.requests.push(args);
-      const { apple, google } = args.request;
-      if (!isIos && args.type === 'subs' && !google.subscriptionOffers?.[0].offerToken) {
-        throw storeError('sku-offer-mismatch', 'An offer token is needed');
+  const bridged = ([name, work]) => [
+    name,
+    async (...args) => {
+      iap.calls.push(name);
+      const delay = iap.delays[name];
+      if (delay === Infinity) return new Promise(() => {});
+      const answer = (async () => copied(await work(...args)))();
+      if (delay) {
+        answer.catch(() => {});
+        await new Promise((resolve) => setTimeout(resolve, delay));
       }
-      const result = decide(isIos ? apple.sku : google.skus[0]);
-      const isError = result instanceof Error;
-      if (store.delivery !== 'promise')
-        setTimeout(() => emit(isError ? 'error' : 'updated', result), 0);
-      if (store.delivery === 'event') return [];
-      if (isError) throw result;
-      return isIos ? result : [result];
+      return answer;
     },
-    async finishTransaction({ purchase, isConsumable }) {
-      if (isConsumable) throw new Error('Pro must never be consumed');
-      if (store.losesAcknowledgements) return;
-      store.unfinished.delete(purchase.id);
-      if (!isIos) purchase.isAcknowledgedAndroid = true;
-    },
-  };
-  return store;
+  ];
+
+  return Object.assign(iap, platform.controls);
 }
 
-jest.mock('expo-iap', () => globalThis.device.iap.module);
+// Where Expo looks a native module up. expo-iap asks once in each run of the app.
+Object.defineProperty(globalThis.expo.modules, 'ExpoIap', {
+  configurable: true,
+  get: () => globalThis.device.iap.launch(),
+});

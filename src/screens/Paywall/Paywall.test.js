@@ -1,14 +1,18 @@
+import { Platform } from 'react-native';
 import { startApp } from '../../../test/app';
-import { daysAgo, withPro, withSaved, withTestStore } from '../../../test/stored';
+import { RELEASE, isDisabled, isLocked, sheetsOpened } from '../../../test/billing';
+import { withTestStore } from '../../../test/stored';
+import { MODE_IDS } from '../../utils/color/modes';
 
-const RELEASE = { isRelease: true };
-const isLocked = (app) => app.has('unlock') && !app.has('code-hex');
-const isDisabled = (app, id) => app.get(id).props.accessibilityState.disabled;
+async function openPaywall(entries = {}, options = RELEASE) {
+  const app = await startApp(entries, options);
+  await app.tap('unlock');
+  return app;
+}
 
-describe('the Paywall', () => {
-  test('a purchase in the test store unlocks, closes it and outlasts a restart', async () => {
-    const app = await startApp();
-    await app.tap('unlock');
+describe('buying', () => {
+  test('a purchase in the test store unlocks, closes the Paywall and outlasts a restart', async () => {
+    const app = await openPaywall({}, {});
     expect(app.getByText('This is a test store. Nothing is charged.')).toBeTruthy();
     await app.tap('product-weekly', 'purchase');
     expect([app.has('purchase'), isLocked(app)]).toEqual([false, false]);
@@ -19,166 +23,166 @@ describe('the Paywall', () => {
     expect(isLocked(await startApp())).toBe(false);
   });
 
-  test('a release build shows the store’s prices and terms, and a double tap buys once', async () => {
-    const app = await startApp({}, RELEASE);
-    await app.tap('unlock');
+  test('a release build shows the product, the store’s prices and the terms', async () => {
+    const app = await openPaywall();
     expect(app.text('product-yearly')).toBe(
       'Yearly12,99 € a yearRenews every year until cancelled',
     );
+    expect(app.getByText(new RegExp(`in ${MODE_IDS.length} modes`))).toBeTruthy();
     expect(app.getByText(/Payment is required/)).toBeTruthy();
     expect(app.getByText(/No data is collected/)).toBeTruthy();
     expect(app.queryByText(/test store/i)).toBeNull();
-    const { onClick } = app.get('purchase').props;
-    await app.act(() => [1, 2].forEach(() => onClick({ nativeEvent: {} })));
-    await app.wait();
-    expect([device.iap.requests.length, isLocked(app)]).toEqual([1, false]);
+  });
+
+  test('two requests at once open one sheet', async () => {
+    const app = await openPaywall();
+    const { buyPro } = require('../../stores/purchasing');
+    await app.act(() => Promise.all([buyPro('pro_weekly'), buyPro('pro_lifetime')]));
+    expect(sheetsOpened()).toEqual(['pro_weekly']);
   });
 
   test('a release build whose store is broken does not turn to the test store', async () => {
-    device.iap.module.initConnection = () => Promise.reject(new Error('Billing is unavailable'));
-    const app = await startApp(
+    device.iap.isOffline = true;
+    const app = await openPaywall(
       withTestStore('success', [{ isPro: true, productId: 'pro_lifetime', tier: 'lifetime' }]),
-      RELEASE,
     );
-    await app.tap('unlock');
-    expect(app.getByText('Billing is unavailable')).toBeTruthy();
-    expect([
-      isDisabled(app, 'purchase'),
-      device.disk.values.has('randomcolor:entitlement'),
-    ]).toEqual([true, false]);
-  });
-
-  test('unavailable products can be asked for again', async () => {
-    device.iap.outcome = 'unreachable';
-    const app = await startApp({}, RELEASE);
-    await app.tap('unlock');
-    device.iap.outcome = 'success';
-    await app.tap('reload-products');
-    expect(app.has('product-weekly')).toBe(true);
+    expect(app.text('offer-problem')).toContain("The store can't be reached");
+    expect(isDisabled(app, 'purchase')).toBe(true);
   });
 
   test.each([
-    ['failure', 'Card declined'],
-    ['cancel', 'User cancelled'],
-  ])('after %s it shows the store’s message and Retry', async (outcome, message) => {
+    ['failure', /^The store (did not complete|could not take)/, /ASDErrorDomain|Billing API/],
+    ['cancel', 'The purchase was cancelled.', /User cancelled/],
+  ])('after %s it says so and offers Retry, and logs the cause', async (outcome, said, cause) => {
     device.iap.outcome = outcome;
-    const app = await startApp({}, RELEASE);
-    await app.tap('unlock', 'purchase');
-    expect(app.getByText(message)).toBeTruthy();
+    const app = await openPaywall();
+    await app.tap('purchase');
+    expect(app.getByText(said)).toBeTruthy();
+    expect([app.queryByText(cause), device.log.join()]).toEqual([
+      null,
+      expect.stringMatching(cause),
+    ]);
     expect([app.text('purchase'), device.disk.data('entitlement').isPro]).toEqual(['Retry', false]);
     device.iap.outcome = 'success';
     await app.tap('purchase');
     expect([app.has('purchase'), isLocked(app)]).toEqual([false, false]);
   });
 
-  test('a slow store shows loading and busy, Close works, and the purchase still unlocks', async () => {
-    const app = await startApp(withTestStore('slow'));
-    await app.tap('unlock');
-    expect(app.getByLabelText('Loading plans')).toBeTruthy();
+  test('picking another plan clears the error and its Retry', async () => {
+    const app = await openPaywall(withTestStore('failure'), {});
+    await app.tap('product-weekly', 'purchase', 'product-lifetime');
+    expect([app.text('purchase'), app.queryByText(/declined/)]).toEqual(['Purchase', null]);
+  });
+
+  test('Retry buys the plan that failed, also after closing and opening again', async () => {
+    Object.assign(device.iap, { outcome: 'failure', delays: { requestPurchase: 5000 } });
+    const app = await openPaywall();
+    await app.tap('product-weekly', 'purchase', 'close', 'unlock');
+    await app.wait(5000);
+    await app.tap('purchase');
+    expect(sheetsOpened()).toEqual(['pro_weekly', 'pro_weekly']);
+  });
+
+  if (Platform.OS === 'android') {
+    test('an empty result ends in a message and Retry', async () => {
+      device.iap.givesEmptyResult = true;
+      const app = await openPaywall();
+      await app.tap('purchase');
+      expect(app.getByText('The store did not complete the purchase.')).toBeTruthy();
+      expect([app.text('purchase'), isDisabled(app, 'purchase')]).toEqual(['Retry', false]);
+    });
+  }
+});
+
+describe('a slow store', () => {
+  test('is spoken as loading and busy, Close works, and the purchase still unlocks', async () => {
+    const app = await openPaywall(withTestStore('slow'), {});
+    expect(app.getByRole('progressbar', { name: 'Loading plans' })).toBeTruthy();
     await app.wait(3000);
     await app.tap('purchase');
     expect([isDisabled(app, 'purchase'), isDisabled(app, 'restore')]).toEqual([true, true]);
+    expect(app.spoken()).toContain('Waiting for the store…');
     await app.tap('close');
     expect(isLocked(app)).toBe(true);
-    await app.wait(3000);
-    expect(isLocked(app)).toBe(false);
-  });
-
-  test('a pending payment grants nothing until it clears', async () => {
-    const app = await startApp(withTestStore('pending'));
-    await app.tap('unlock', 'purchase');
-    expect(app.getByText(/waiting for approval/)).toBeTruthy();
-    expect(device.disk.data('entitlement').isPro).toBe(false);
-    await app.wait(3000);
-    expect([app.has('purchase'), isLocked(app)]).toEqual([false, false]);
-  });
-
-  test('it says when there is nothing to restore', async () => {
-    const app = await startApp();
-    await app.tap('unlock', 'restore');
-    expect(app.getByText(/No earlier purchase/)).toBeTruthy();
-  });
-
-  test('check 11: Restore on a new install brings back lifetime', async () => {
-    device.iap.add('pro_lifetime');
-    device.iap.isSynced = false;
-    const app = await startApp({}, RELEASE);
-    await app.tap('unlock', 'restore');
-    expect(device.disk.data('entitlement')).toMatchObject({ isPro: true, tier: 'lifetime' });
-    expect(isLocked(app)).toBe(false);
-  });
-});
-
-describe('the entitlement check', () => {
-  test('check 12: offline two days after a check, generating, copying, saving and exporting work', async () => {
-    device.iap.outcome = 'unreachable';
-    const checked = daysAgo(2);
-    const app = await startApp(withPro({ checked }), RELEASE);
-    await app.tap('swatch', 'code-rgb', 'star');
-    const hex = app.text('text-hex');
-    expect(device.clipboard.text).toBe(app.text('text-rgb'));
-    await app.tap('tab-archive', 'select', 'archive-tile', 'export-selection', 'copy-export');
-    expect([device.clipboard.text, device.disk.data('entitlement').lastCheckedAt]).toEqual([
-      hex,
-      checked,
-    ]);
+    await app.wait(6000);
+    expect([isLocked(app), app.text('toast')]).toEqual([false, 'You have Pro: Yearly']);
   });
 
   test.each([
-    [6.99, false],
-    [7.01, true],
-  ])('offline %d days after a check, locked is %s', async (days, locked) => {
-    device.iap.outcome = 'unreachable';
-    expect(isLocked(await startApp(withPro({ checked: daysAgo(days) }), RELEASE))).toBe(locked);
+    ['failure', /^Couldn't purchase/],
+    ['pending', /^Yearly is waiting for approval/],
+  ])('%s after Close is reported', async (outcome, toast) => {
+    Object.assign(device.iap, { outcome, delays: { getAvailableItems: 100 } });
+    const app = await openPaywall();
+    await app.wait(1000);
+    await app.tap('purchase', 'close');
+    await app.wait(1000);
+    expect(app.text('toast')).toMatch(toast);
   });
 
-  test('a payer whose record is stale and expired sees no lock while a slow store renews it', async () => {
-    const stale = withPro({ tier: 'weekly', expiresAt: daysAgo(20), checked: daysAgo(25) });
-    const renewed = withPro({ tier: 'weekly', expiresAt: daysAgo(-5), outcome: 'slow' });
-    const app = await startApp({
-      ...stale,
-      'randomcolor:test-store': renewed['randomcolor:test-store'],
-    });
-    expect(isLocked(app)).toBe(false);
-    await app.wait(20000);
-    expect(device.disk.writes.filter(({ text }) => text.includes('"isPro":false'))).toEqual([]);
-    expect(Date.parse(device.disk.data('entitlement').expiresAt)).toBeGreaterThan(Date.now());
-  });
-
-  test('a store that never answers counts as unreachable after ten seconds', async () => {
-    device.iap.module.initConnection = () => new Promise(() => {});
-    const app = await startApp(withPro({ checked: daysAgo(8) }), RELEASE);
-    expect(isLocked(app)).toBe(false);
+  test('prices that never come end in a message and Retry', async () => {
+    device.iap.delays.fetchProducts = Infinity;
+    const app = await openPaywall();
     await app.wait(10000);
-    expect(isLocked(app)).toBe(true);
+    expect(app.text('offer-problem')).toContain('The store did not answer');
+    device.iap.delays = {};
+    await app.tap('reload-products');
+    expect(app.has('product-weekly')).toBe(true);
   });
 
-  test('a slow check from before a purchase does not undo it', async () => {
-    const { getAvailablePurchases } = device.iap.module;
-    const empty = new Promise((resolve) => setTimeout(resolve, 5000, []));
-    device.iap.module.getAvailablePurchases = jest
-      .fn(getAvailablePurchases)
-      .mockReturnValueOnce(empty);
-    const app = await startApp({}, RELEASE);
-    await app.tap('unlock', 'product-lifetime', 'purchase');
-    await app.wait(6000);
-    expect(isLocked(app)).toBe(false);
+  test('a restore that takes too long ends in a message and Retry, and counts if it comes', async () => {
+    const app = await openPaywall();
+    device.iap.add('pro_lifetime');
+    device.iap.delays.initConnection = 45000;
+    await app.tap('restore');
+    await app.wait(30000);
+    expect(app.getByText(/The store did not answer/)).toBeTruthy();
+    expect([app.text('restore'), isDisabled(app, 'restore')]).toEqual(['Retry restore', false]);
+    await app.wait(15000);
+    expect([app.has('purchase'), isLocked(app)]).toEqual([false, false]);
+  });
+});
+
+describe('Restore', () => {
+  test('says when there is nothing to restore', async () => {
+    const app = await openPaywall();
+    await app.tap('restore');
+    expect(app.getByText(/No earlier purchase/)).toBeTruthy();
+    expect(app.text('restore')).toBe('Restore');
   });
 
-  test('expiry on return to the foreground locks everything and deletes nothing', async () => {
-    const app = await startApp({
-      ...withPro({ tier: 'weekly', expiresAt: daysAgo(-1) }),
-      ...withSaved(['#ABCDEF']),
-    });
-    await app.tap('tab-archive', 'select', 'archive-tile', 'export-selection');
-    jest.setSystemTime(Date.parse(daysAgo(-1)));
-    await app.foreground();
-    expect(['copy-export', 'archive-tile', 'unlock-archive'].filter(app.has)).toEqual([
-      'unlock-archive',
+  test('check 11: on a new install it brings back lifetime, and says so', async () => {
+    const app = await openPaywall();
+    device.iap.add('pro_lifetime');
+    device.iap.isSynced = false;
+    await app.tap('restore');
+    expect(device.disk.data('entitlement')).toMatchObject({ isPro: true, tier: 'lifetime' });
+    expect([isLocked(app), app.has('purchase'), app.text('toast')]).toEqual([
+      false,
+      false,
+      'Pro restored',
     ]);
-    await app.tap('tab-generate');
-    expect(isLocked(app)).toBe(true);
-    await app.tap('unlock', 'purchase', 'tab-archive');
-    expect(app.text('archive-tile')).toContain('#ABCDEF');
   });
+
+  test('out of reach, it shows one error and one Retry, which also brings the plans', async () => {
+    device.iap.isOffline = true;
+    const app = await openPaywall();
+    await app.tap('restore');
+    const counts = [/can't be reached/, /Retry/].map((text) => app.getAllByText(text).length);
+    expect(counts).toEqual([1, 1]);
+    device.iap.isOffline = false;
+    await app.tap('restore');
+    expect(app.has('product-weekly')).toBe(true);
+  });
+
+  if (Platform.OS === 'ios') {
+    test('a cancelled sign-in gives plain words, and the exception goes to the log', async () => {
+      device.iap.cancelsSignIn = true;
+      const app = await openPaywall();
+      await app.tap('restore');
+      expect(app.getByText(/^The store did not finish restoring/)).toBeTruthy();
+      expect(app.queryByText(/Exception/)).toBeNull();
+      expect(device.log.join()).toContain('UnexpectedException');
+    });
+  }
 });

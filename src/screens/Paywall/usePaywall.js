@@ -1,15 +1,25 @@
 import { useCallback, useEffect, useState } from 'react';
-import { NOTHING_TO_RESTORE } from '../../constants/statements';
-import { buyPro, getProducts, restorePro, useEntitlement } from '../../stores/entitlement';
+import { useEntitlement } from '../../stores/entitlement';
+import {
+  buyPro,
+  defersDowngrades,
+  loadOffer,
+  restorePro,
+  showRefusalsWith,
+  usePurchasing,
+} from '../../stores/purchasing';
+import { canBuy, isSaleOnHold } from '../../utils/entitlement';
+import { paymentNoticesOf, planChangeNote } from '../../utils/entitlementWording';
 
-const PREFERRED_TIER = 'yearly';
+const PREFERRED_PLAN = 'pro_yearly';
+const PLAN_ABOVE_IT = 'pro_lifetime';
 
 /** The store's products: `{ products }`, `{ problem }`, or neither while they load. */
 function useOffer() {
   const [offer, setOffer] = useState({});
   const load = useCallback(
     () =>
-      getProducts().then(
+      loadOffer().then(
         (products) => setOffer({ products }),
         (error) => setOffer({ problem: error.message }),
       ),
@@ -25,44 +35,67 @@ function useOffer() {
   return { ...offer, reload };
 }
 
+const plansHeld = ({ isPro, productId, subscription }) =>
+  isPro ? [productId, subscription?.nextProductId].filter(Boolean) : [];
+
+/** Whether it is bought here, restored, approved later or found by a check. */
+function useClosingOnNewPlan(navigation) {
+  useEffect(
+    () =>
+      useEntitlement.subscribe((record, before) => {
+        const isNew = plansHeld(record).some((plan) => !plansHeld(before).includes(plan));
+        if (isNew && navigation.isFocused()) navigation.goBack();
+      }),
+    [navigation],
+  );
+}
+
 export function usePaywall(navigation) {
+  const record = useEntitlement();
+  const { busyWith } = usePurchasing();
   const offer = useOffer();
-  const tier = useEntitlement((state) => state.tier);
-  const busyWith = useEntitlement((state) => state.busyWith);
-  const [tierAtOpening] = useState(tier);
-  const [pickedTier, pickTier] = useState(tier === PREFERRED_TIER ? 'lifetime' : PREFERRED_TIER);
-  /** What the last request came to, if not Pro: `{ message, isFailure, retry }`. */
-  const [outcome, setOutcome] = useState(null);
-  const [hasSucceeded, setHasSucceeded] = useState(false);
+  const ownedId = record.isPro ? record.productId : null;
+  const [pickedId, pick] = useState(ownedId === PREFERRED_PLAN ? PLAN_ABOVE_IT : PREFERRED_PLAN);
+  /** Why the last request came to nothing: `{ request, productId, reason, message }`. */
+  const [refusal, setRefusal] = useState(null);
+  useEffect(() => showRefusalsWith(setRefusal), []);
+  useClosingOnNewPlan(navigation);
 
-  // A pending payment that clears while the Paywall is open closes it too.
-  const isDone = hasSucceeded || (tier !== 'none' && tier !== tierAtOpening);
-  useEffect(() => {
-    if (isDone && navigation.isFocused()) navigation.goBack();
-  }, [isDone, navigation]);
-
-  async function ask(action, request) {
-    setOutcome(null);
-    const result = await request();
-    if (!result) return;
-    if (result.isPro) setHasSucceeded(true);
-    else if (!result.refusal) setOutcome({ message: NOTHING_TO_RESTORE });
-    else {
-      const { reason, message } = result.refusal;
-      setOutcome({
-        message,
-        isFailure: reason === 'failed',
-        retry: reason !== 'pending' && action,
-      });
-    }
-  }
-
+  // Retry is for the plan that was refused, also if it was picked before a Close.
+  const chosenId = refusal?.productId ?? pickedId;
   const product =
-    offer.products?.find(({ tier: own }) => own === pickedTier) ?? offer.products?.[0];
-  const actions = {
-    purchase: () => ask('purchase', () => buyPro(product.productId)),
-    restore: () => ask('restore', restorePro),
-  };
+    offer.products?.find(({ productId }) => productId === chosenId) ?? offer.products?.[0];
+  const isOnHold = isSaleOnHold(record);
+  const isFailure = ['failed', 'restricted'].includes(refusal?.reason);
 
-  return { offer, tier, product, pickTier, busyWith, outcome, actions };
+  const afresh =
+    (action) =>
+    (...args) => {
+      pick(chosenId);
+      setRefusal(null);
+      action(...args);
+    };
+
+  return {
+    notices: paymentNoticesOf(record),
+    // A store that is out of reach fails the plans and a restore alike, which is said once.
+    plans: !(offer.problem && isFailure) && {
+      offer: { ...offer, reload: afresh(offer.reload) },
+      chosen: product,
+      ownedId,
+      onChoose: afresh(pick),
+      disabled: busyWith !== null || isOnHold,
+    },
+    checkout: {
+      busyWith,
+      refusal: refusal && { ...refusal, isFailure },
+      note: product && !isOnHold && planChangeNote(record, product.productId, defersDowngrades),
+      canPurchase: product !== undefined && canBuy(record, product.productId),
+      onPurchase: afresh(() => buyPro(product.productId)),
+      onRestore: afresh(() => {
+        if (offer.problem) offer.reload();
+        restorePro();
+      }),
+    },
+  };
 }

@@ -1,4 +1,5 @@
 import { startApp } from '../../../test/app';
+import { RELEASE } from '../../../test/billing';
 import { withPro } from '../../../test/stored';
 
 async function openSettings(...args) {
@@ -35,24 +36,58 @@ test('Restore reports each outcome, and the test store can be switched', async (
   expect(app.text('toast')).toBe('Pro restored');
 });
 
-test('a subscriber who picks Lifetime is told that it cancels nothing', async () => {
-  const app = await openSettings(
-    withPro({ tier: 'yearly', expiresAt: '2027-06-15T12:00:00.000Z' }),
+test('a cancelled plan is not said to renew', async () => {
+  device.iap.cancelRenewal(device.iap.add('pro_yearly'));
+  expect((await openSettings({}, RELEASE)).text('pro-status')).toMatch(/^Pro: YearlyCancelled/);
+});
+
+test('the sections have headings, and the controls names that reach a phone', async () => {
+  const app = await openSettings(withPro({ outcome: 'slow' }));
+  expect(app.getAllByRole('heading').map(({ props }) => props.children)).toEqual(
+    expect.arrayContaining(['Pro', 'Preferences', 'About', 'Test store']),
   );
-  await app.tap('see-plans');
-  expect(app.getByText(/does not cancel your subscription/)).toBeTruthy();
-  await app.tap('purchase');
-  expect(app.text('pro-status')).toContain('Lifetime');
+  await app.tap('restore-purchases');
+  expect(
+    ['haptics', 'restore-purchases'].map((id) => app.get(id).props.accessibilityLabel),
+  ).toEqual(['Haptics', 'Restore purchases. Waiting for the store…']);
+});
+
+describe('the owner’s pages', () => {
+  const [privacy, terms, support] = ['Privacy policy', 'Terms of use', 'Support'].map((label) => ({
+    label,
+    url: `https://example.org/${label[0]}`,
+  }));
+  const publish = (LEGAL_PAGES, SUPPORT_PAGE) =>
+    jest.doMock('../../config/links', () => ({ LEGAL_PAGES, SUPPORT_PAGE }));
+  afterEach(() => jest.dontMock('../../config/links'));
+
+  async function follow(app, pages) {
+    for (const { label } of pages) await app.tap(app.getAllByRole('link', { name: label }).at(-1));
+    expect(device.openURL.mock.calls.flat()).toEqual(pages.map(({ url }) => url));
+  }
+
+  test('are open to a Lifetime owner', async () => {
+    publish([privacy, terms], support);
+    await follow(await openSettings(withPro()), [privacy, terms, support]);
+  });
+
+  test('are on the Paywall, and one that is not set has no link', async () => {
+    publish([privacy, { ...terms, url: null }], support);
+    const app = await startApp();
+    await app.tap('unlock');
+    await follow(app, [privacy]);
+    expect(app.queryByText(terms.label)).toBeNull();
+  });
 });
 
 test('Expo Go has the test store even when it runs release code', async () => {
   device.isExpoGo = true;
-  expect((await openSettings({}, { isRelease: true })).has('outcome-success')).toBe(true);
+  expect((await openSettings({}, RELEASE)).has('outcome-success')).toBe(true);
 });
 
 test('in a release build Manage subscription opens the store, and there is no test store', async () => {
   device.iap.add('pro_yearly');
-  const app = await openSettings({}, { isRelease: true });
+  const app = await openSettings({}, RELEASE);
   await app.tap('manage-subscription');
   const pages = {
     ios: 'https://apps.apple.com/account/subscriptions',

@@ -1,34 +1,44 @@
-// What every PurchaseService must do. The real one runs with only expo-iap faked.
+// What every PurchaseService must do. The phone's runs on expo-iap, over a fake native module.
 
-const NONE = { isPro: false, productId: null, tier: 'none', expiresAt: null };
+const NONE = {
+  isPro: false,
+  productId: null,
+  tier: 'none',
+  expiresAt: null,
+  subscription: null,
+  pendingId: null,
+};
 
 const BACKENDS = {
-  local() {
-    const service = require('./local').createLocalPurchases({ onChange() {} });
-    return { service, setOutcome: service.testStore.setOutcome };
+  'the test store'(onChange) {
+    const service = require('./local').createLocalPurchases({ onChange });
+    const approve = () => jest.advanceTimersByTimeAsync(3000);
+    return { service, setOutcome: service.testStore.setOutcome, approve };
   },
-  ...Object.fromEntries(
-    ['event', 'promise', 'both'].map((delivery) => [
-      `store, answering by ${delivery}`,
-      () => {
-        device.iap.delivery = delivery;
-        const service = require('./store').createStorePurchases({ onChange() {} });
-        return { service, setOutcome: (outcome) => (device.iap.outcome = outcome) };
-      },
-    ]),
-  ),
+  'the phone’s store': (onChange) => ({
+    service: require('./phoneBilling').createPhoneBilling({ onChange }),
+    setOutcome: (outcome) =>
+      Object.assign(device.iap, { outcome, isOffline: outcome === 'unreachable' }),
+    approve: device.iap.approvePending,
+  }),
 };
 
 describe.each(Object.entries(BACKENDS))('%s', (_, open) => {
   let service;
   let setOutcome;
-  const restart = () => {
+  let approve;
+  let onChange;
+  const settle = () => jest.advanceTimersByTimeAsync(10);
+  async function restart() {
+    await settle();
+    jest.clearAllTimers();
     jest.resetModules();
-    ({ service, setOutcome } = open());
-  };
+    onChange = jest.fn();
+    ({ service, setOutcome, approve } = open(onChange));
+  }
   beforeEach(() => {
-    jest.useFakeTimers({ advanceTimers: 1 });
-    restart();
+    jest.useFakeTimers();
+    return restart();
   });
   afterEach(() => jest.clearAllTimers());
 
@@ -52,43 +62,73 @@ describe.each(Object.entries(BACKENDS))('%s', (_, open) => {
     async (tier) => {
       const bought = await service.purchase(`pro_${tier}`);
       expect(bought).toMatchObject({ isPro: true, productId: `pro_${tier}`, tier });
-      await jest.advanceTimersByTimeAsync(10);
-      restart();
+      await restart();
       expect(await service.getEntitlement()).toEqual(bought);
     },
   );
 
-  test('restore finds the best purchase', async () => {
-    await service.purchase('pro_lifetime');
+  test('restore finds the best purchase, and the subscription that runs beside it', async () => {
     await service.purchase('pro_weekly');
+    await service.purchase('pro_lifetime', 'pro_weekly');
     expect(await service.restore()).toEqual({
+      ...NONE,
       isPro: true,
       productId: 'pro_lifetime',
       tier: 'lifetime',
-      expiresAt: null,
+      subscription: { productId: 'pro_weekly', state: 'renewing', nextProductId: null },
     });
+  });
+
+  test('an upgrade leaves one subscription', async () => {
+    await service.purchase('pro_weekly');
+    await service.purchase('pro_yearly', 'pro_weekly');
+    expect(await service.getEntitlement()).toMatchObject({
+      tier: 'yearly',
+      subscription: { productId: 'pro_yearly' },
+    });
+  });
+
+  test('a downgrade waits for the renewal only where the service says that it does', async () => {
+    await service.purchase('pro_yearly');
+    const expected = service.defersDowngrades
+      ? { tier: 'yearly', subscription: { nextProductId: 'pro_weekly' } }
+      : { tier: 'weekly', subscription: { nextProductId: null } };
+    expect(await service.purchase('pro_weekly', 'pro_yearly')).toMatchObject(expected);
+    expect(await service.getEntitlement()).toMatchObject(expected);
   });
 
   test.each([
-    ['cancel', 'cancelled'],
-    ['failure', 'failed'],
-    ['pending', 'pending'],
-  ])('on %s it throws a message and grants nothing', async (outcome, reason) => {
+    ['cancel', 'cancelled', 'The purchase was cancelled.'],
+    ['failure', 'failed', expect.stringMatching(/^The (test )?store /)],
+  ])('on %s it throws plain words and grants nothing', async (outcome, reason, message) => {
     await setOutcome(outcome);
-    await expect(service.purchase('pro_yearly')).rejects.toMatchObject({
-      reason,
-      message: expect.stringMatching(/\w/),
-    });
+    await expect(service.purchase('pro_yearly')).rejects.toMatchObject({ reason, message });
     expect(await service.getEntitlement()).toEqual(NONE);
   });
 
+  test('a pending payment grants nothing, outlasts a restart and is reported as it clears', async () => {
+    await setOutcome('pending');
+    const { reason, unlistedMs } = await service.purchase('pro_yearly').catch((error) => error);
+    await restart();
+    const { isPro, pendingId } = await service.getEntitlement();
+    expect([reason, isPro]).toEqual(['pending', false]);
+    // A store that will not list the payment says so, and the app remembers it for a day.
+    expect(pendingId ?? unlistedMs).toBe(service.defersDowngrades ? 86400000 : 'pro_yearly');
+    await approve();
+    await settle();
+    expect(onChange).toHaveBeenLastCalledWith(expect.objectContaining({ tier: 'yearly' }));
+    expect(await service.getEntitlement()).toMatchObject({ tier: 'yearly', pendingId: null });
+  });
+
   test('unreachable is an error, never "owns nothing", and it passes', async () => {
-    await service.purchase('pro_lifetime');
     await setOutcome('unreachable');
     for (const call of ['getEntitlement', 'getProducts', 'restore', 'purchase']) {
-      await expect(service[call]('pro_weekly')).rejects.toMatchObject({ reason: 'failed' });
+      await expect(service[call]('pro_weekly')).rejects.toMatchObject({
+        reason: 'failed',
+        message: expect.stringContaining("can't be reached"),
+      });
     }
     await setOutcome('success');
-    expect((await service.getEntitlement()).tier).toBe('lifetime');
+    expect(await service.getEntitlement()).toEqual(NONE);
   });
 });

@@ -1,8 +1,9 @@
-import { StyleSheet, Text, View } from 'react-native';
+import { Text, View } from 'react-native';
 import { Icon } from '../../../components/Icon';
 import { Tappable } from '../../../components/Tappable';
 import { planOf } from '../../../config/products';
-import { GAP, ROUND, ROW, THEME, TYPE } from '../../../constants/tokens';
+import { THEME, TYPE } from '../../../constants/tokens';
+import { styles } from '../styles';
 
 export function PlanChoice({ product, isChosen, isOwned, ...props }) {
   const { label, period } = planOf(product.productId);
@@ -15,15 +16,15 @@ export function PlanChoice({ product, isChosen, isOwned, ...props }) {
       role="radio"
       aria-checked={isChosen}
       label={`${name}, ${price}. ${renewal}`}
-      style={[styles.plan, isChosen && styles.chosen]}
+      style={[styles.plan, isChosen && styles.chosenPlan]}
       {...props}
     >
       <Icon
         name={isChosen ? 'radio-button-on' : 'radio-button-off'}
         color={isChosen ? THEME.chosenText : THEME.secondary}
       />
-      <View style={styles.words}>
-        <View style={styles.headline}>
+      <View style={styles.planWords}>
+        <View style={styles.planHeadline}>
           <Text style={TYPE.strong}>{name}</Text>
           <Text style={styles.price}>{price}</Text>
         </View>
@@ -32,19 +33,3 @@ export function PlanChoice({ product, isChosen, isOwned, ...props }) {
     </Tappable>
   );
 }
-
-const styles = StyleSheet.create({
-  plan: {
-    ...ROW,
-    gap: GAP.x3,
-    padding: GAP.x3,
-    borderWidth: 1,
-    borderColor: THEME.outline,
-    borderRadius: ROUND.card,
-    backgroundColor: THEME.card,
-  },
-  chosen: { borderColor: THEME.chosenText, backgroundColor: THEME.chosen },
-  words: { flex: 1 },
-  headline: { ...ROW, flexWrap: 'wrap', justifyContent: 'space-between', columnGap: GAP.x2 },
-  price: { ...TYPE.strong, flexShrink: 1 },
-});

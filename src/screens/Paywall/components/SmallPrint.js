@@ -1,22 +1,19 @@
 import { Text } from 'react-native';
 import { Button, ButtonRow } from '../../../components/Button';
 import { LEGAL_PAGES } from '../../../config/links';
-import { PRIVACY_STATEMENT } from '../../../constants/statements';
+import { PRIVACY_STATEMENT, TERMS_STATEMENT } from '../../../constants/statements';
 import { TYPE } from '../../../constants/tokens';
 import { openExternalLink } from '../../../services/externalLinks';
+import { styles } from '../styles';
 
-const SECTIONS = {
-  Terms:
-    'Payment is required to use this app, and is charged to your store account. A subscription renews at the price shown unless you cancel it in the store at least 24 hours before the period ends. If Pro ends, your saved colors are kept.',
-  Privacy: PRIVACY_STATEMENT,
-};
+const SECTIONS = { Terms: TERMS_STATEMENT, Privacy: PRIVACY_STATEMENT };
 
 export function SmallPrint() {
   return (
     <>
       {Object.entries(SECTIONS).map(([heading, text]) => (
         <Text key={heading} style={TYPE.caption}>
-          <Text style={{ fontWeight: '700' }}>{heading}. </Text>
+          <Text style={styles.smallPrintHeading}>{heading}. </Text>
           {text}
         </Text>
       ))}

@@ -1,14 +1,15 @@
-import { StyleSheet, Text, View } from 'react-native';
+import { Text, View } from 'react-native';
 import { Icon } from '../../../components/Icon';
 import { Tappable } from '../../../components/Tappable';
-import { GAP, ROW, THEME, TYPE } from '../../../constants/tokens';
+import { THEME, TYPE } from '../../../constants/tokens';
+import { styles } from '../styles';
 
 /** A row with an icon on the left. With `onPress` it is a button; `children` go beneath it. */
 export function SettingRow({ icon, title, detail, control, children, ...props }) {
   const content = (
     <>
       <Icon name={icon} color={THEME.accent} />
-      <View style={styles.words}>
+      <View style={styles.rowWords}>
         <Text style={TYPE.body}>{title}</Text>
         {detail && <Text style={TYPE.note}>{detail}</Text>}
       </View>
@@ -18,7 +19,7 @@ export function SettingRow({ icon, title, detail, control, children, ...props })
   return (
     <>
       {props.onPress ? (
-        <Tappable label={title} style={styles.row} {...props}>
+        <Tappable label={detail ? `${title}. ${detail}` : title} style={styles.row} {...props}>
           {content}
         </Tappable>
       ) : (
@@ -26,20 +27,7 @@ export function SettingRow({ icon, title, detail, control, children, ...props })
           {content}
         </View>
       )}
-      {children && <View style={styles.beneath}>{children}</View>}
+      {children && <View style={styles.beneathRow}>{children}</View>}
     </>
   );
 }
-
-const styles = StyleSheet.create({
-  row: {
-    ...ROW,
-    gap: GAP.x3,
-    minHeight: 52,
-    paddingHorizontal: GAP.x4,
-    paddingVertical: GAP.x3,
-    outlineOffset: -2,
-  },
-  words: { flex: 1 },
-  beneath: { paddingHorizontal: GAP.x4, paddingBottom: GAP.x4 },
-});

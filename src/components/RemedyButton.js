@@ -1,0 +1,30 @@
+import { openSubscriptionPage } from '../services/externalLinks';
+import { useEntitlement } from '../stores/entitlement';
+import { checkAgain, usePurchasing } from '../stores/purchasing';
+import { Button } from './Button';
+
+export const manageSubscription = () =>
+  openSubscriptionPage(useEntitlement.getState().subscription?.productId);
+
+/** The way on from a notice about Pro. See utils/entitlementWording.js. */
+export function RemedyButton({ remedy, kind }) {
+  const { busyWith } = usePurchasing();
+  return remedy === 'manage' ? (
+    <Button
+      testID="remedy-manage"
+      role="link"
+      kind={kind}
+      title="Manage subscription"
+      onPress={manageSubscription}
+    />
+  ) : (
+    <Button
+      testID="remedy-check"
+      kind={kind}
+      title="Check again"
+      isBusy={busyWith === 'check'}
+      disabled={busyWith !== null}
+      onPress={checkAgain}
+    />
+  );
+}

@@ -1,0 +1,157 @@
+// When the lock is up, and what it says.
+import { Platform, StyleSheet } from 'react-native';
+import { startApp } from '../../../test/app';
+import { RELEASE, cutOffStore, isLocked, reconnectStore, returnAfter } from '../../../test/billing';
+import { daysAgo, withHistory, withPro, withSaved } from '../../../test/stored';
+
+test('a new user sees the app’s name, the color, a strip of others and what Pro gives', async () => {
+  const app = await startApp(withHistory('#27D1F0'));
+  expect(StyleSheet.flatten(app.get('swatch').props.style).backgroundColor).toBe('#27D1F0');
+  expect(app.text('swatch')).toMatch(/^Random Color Generator.*names.*contrast.*palettes.*Unlock$/);
+  expect(app.text('swatch')).not.toMatch(/\d/);
+  expect(app.get('color-strip').children).toHaveLength(8);
+});
+
+describe('with no answer from the store', () => {
+  beforeEach(cutOffStore);
+
+  test('check 12: two days after a check, generating, copying, saving and exporting work', async () => {
+    const checked = daysAgo(2);
+    const app = await startApp(withPro({ checked }), RELEASE);
+    await app.tap('swatch', 'code-rgb', 'star');
+    const hex = app.text('text-hex');
+    expect(device.clipboard.text).toBe(app.text('text-rgb'));
+    await app.tap('tab-archive', 'select', 'archive-tile', 'export-selection', 'copy-export');
+    expect([device.clipboard.text, device.disk.data('entitlement').lastCheckedAt]).toEqual([
+      hex,
+      checked,
+    ]);
+  });
+
+  test.each([
+    [6.99, false],
+    [7.01, true],
+  ])('%d days after a check, locked is %s', async (days, locked) => {
+    expect(isLocked(await startApp(withPro({ checked: daysAgo(days) }), RELEASE))).toBe(locked);
+  });
+
+  test('a locked payer is told why, also after a restart, and can check again', async () => {
+    device.iap.add('pro_lifetime');
+    await startApp(withPro({ checked: daysAgo(8) }), RELEASE);
+    const app = await startApp({}, RELEASE);
+    expect(app.text('swatch')).toMatch(/^Pro could not be confirmedThe store can't be reached\D+$/);
+    expect(device.log.join()).toMatch(/Checking Pro failed.*(NSURLErrorDomain|Failed to query)/);
+    await app.tap('remedy-check');
+    expect(app.text('toast')).toContain("Couldn't check Pro");
+    reconnectStore();
+    await app.tap('remedy-check');
+    expect(isLocked(app)).toBe(false);
+  });
+
+  test.each([4, 400])('a clock set %d days ahead does no harm once corrected', async (days) => {
+    const app = await startApp(withPro(), RELEASE);
+    await returnAfter(app, days);
+    expect(isLocked(app)).toBe(days > 7);
+    await returnAfter(app, -days);
+    expect(isLocked(app)).toBe(false);
+  });
+
+  test('a stored clock debt is ignored, and dropped at the next write', async () => {
+    const entries = withPro({ checked: daysAgo(1) });
+    const key = 'randomcolor:entitlement';
+    const { data } = JSON.parse(entries[key]);
+    entries[key] = JSON.stringify({ version: 1, data: { ...data, clockDebtMs: 1e10 } });
+    const app = await startApp(entries, RELEASE);
+    expect([isLocked(app), app.has('toast')]).toEqual([false, false]);
+    reconnectStore();
+    await returnAfter(app, 0);
+    expect(device.disk.data('entitlement')).not.toHaveProperty('clockDebtMs');
+  });
+});
+
+if (Platform.OS === 'ios') {
+  test.each([
+    ['set to renew', false],
+    ['cancelled', true],
+  ])('offline as a plan that is %s runs out, locked is %s', async (state, locked) => {
+    const weekly = device.iap.add('pro_weekly', { expirationDateIOS: Date.parse(daysAgo(-1)) });
+    if (state === 'cancelled') device.iap.cancelRenewal(weekly);
+    const app = await startApp({}, RELEASE);
+    device.iap.isOffline = true;
+    await returnAfter(app, 2);
+    expect(isLocked(app)).toBe(locked);
+  });
+}
+
+if (Platform.OS === 'ios') {
+  test('with purchases forbidden an owner keeps Pro, and the cause is named', async () => {
+    device.iap.isRestricted = true;
+    const app = await startApp(withPro({ checked: daysAgo(60) }), RELEASE);
+    expect(isLocked(app)).toBe(false);
+    await app.tap('tab-settings');
+    expect(app.text('pro-notice')).toContain('Screen Time');
+  });
+}
+
+describe('with a store that is slow or behind', () => {
+  test('a payer whose record is stale and expired sees no lock while it is renewed', async () => {
+    device.iap.add('pro_weekly');
+    device.iap.delays.getAvailableItems = 3000;
+    const stale = withPro({ tier: 'weekly', expiresAt: daysAgo(20), checked: daysAgo(25) });
+    const app = await startApp(stale, RELEASE);
+    expect(isLocked(app)).toBe(false);
+    await app.wait(20000);
+    expect(device.disk.writes.filter(({ text }) => text?.includes('"isPro":false'))).toEqual([]);
+    expect(device.disk.data('entitlement').lastCheckedAt).toContain('2027-01-06');
+  });
+
+  test('silence counts as unreachable after ten seconds, and a late answer still counts', async () => {
+    device.iap.add('pro_lifetime');
+    device.iap.delays.initConnection = 15000;
+    const app = await startApp(withPro({ checked: daysAgo(8) }), RELEASE);
+    expect(isLocked(app)).toBe(false);
+    await app.wait(10000);
+    expect(isLocked(app)).toBe(true);
+    await app.wait(5000);
+    expect(isLocked(app)).toBe(false);
+  });
+
+  test('a slow check from before a restore does not undo it', async () => {
+    const app = await startApp({}, RELEASE);
+    // The check has its empty list by now, and waits for the prices that make it count.
+    device.iap.delays.fetchProducts = 5000;
+    await returnAfter(app, 0);
+    device.iap.add('pro_lifetime');
+    await app.tap('tab-settings', 'restore-purchases');
+    expect(app.text('pro-status')).toContain('Lifetime');
+    await app.wait(6000);
+    expect(app.text('pro-status')).toContain('Lifetime');
+  });
+
+  test('empty lists just after a purchase do not undo it, also after a restart', async () => {
+    let app = await startApp({}, RELEASE);
+    await app.tap('unlock', 'product-lifetime', 'purchase');
+    device.iap.staleLists = Infinity;
+    app = await startApp({}, RELEASE);
+    expect(isLocked(app)).toBe(false);
+    // By the next day a purchase that is not listed has been refunded.
+    await returnAfter(app, 1);
+    expect(isLocked(app)).toBe(true);
+  });
+});
+
+test('expiry on return to the foreground locks everything and deletes nothing', async () => {
+  const app = await startApp({
+    ...withPro({ tier: 'weekly', expiresAt: daysAgo(-1) }),
+    ...withSaved(['#ABCDEF']),
+  });
+  await app.tap('tab-archive', 'select', 'archive-tile', 'export-selection');
+  await returnAfter(app, 1);
+  expect(['copy-export', 'archive-tile', 'unlock-archive'].filter(app.has)).toEqual([
+    'unlock-archive',
+  ]);
+  await app.tap('tab-generate');
+  expect(isLocked(app)).toBe(true);
+  await app.tap('unlock', 'purchase', 'tab-archive');
+  expect(app.text('archive-tile')).toContain('#ABCDEF');
+});
