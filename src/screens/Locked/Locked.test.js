@@ -12,6 +12,12 @@ test('a new user sees the app’s name, the color, a strip of others and what Pr
   expect(app.get('color-strip').children).toHaveLength(8);
 });
 
+test('the status bar is light over a dark color', async () => {
+  const app = await startApp(withHistory('#11271B'));
+  const bars = app.UNSAFE_getAllByType(require('react-native').StatusBar);
+  expect(bars.map(({ props }) => props.barStyle)).toContain('light-content');
+});
+
 describe('with no answer from the store', () => {
   beforeEach(cutOffStore);
 

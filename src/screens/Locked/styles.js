@@ -1,11 +1,12 @@
 import { StyleSheet } from 'react-native';
-import { CARD, COLUMN, GAP, ROUND, TYPE } from '../../constants/tokens';
+import { CARD, COLUMN, GAP, ROUND, THEME, TYPE } from '../../constants/tokens';
 
 export const styles = StyleSheet.create({
   swatch: { flex: 1 },
   content: { ...COLUMN, flexGrow: 1, justifyContent: 'flex-end', gap: GAP.x3, padding: GAP.x4 },
   readout: { borderRadius: ROUND.dialog, overflow: 'hidden' },
-  bars: { gap: GAP.x3, padding: GAP.x4 },
+  bars: { gap: GAP.x3, padding: GAP.x4, backgroundColor: THEME.card },
+  bar: { backgroundColor: THEME.secondary },
   card: { ...CARD, borderRadius: ROUND.dialog },
   offer: { gap: GAP.x3, padding: GAP.x4 },
   appName: TYPE.header,

@@ -65,6 +65,7 @@ export function usePaywall(navigation) {
   const chosenId = refusal?.productId ?? pickedId;
   const product =
     offer.products?.find(({ productId }) => productId === chosenId) ?? offer.products?.[0];
+  const notices = paymentNoticesOf(record);
   const isOnHold = isSaleOnHold(record);
   const isFailure = ['failed', 'restricted'].includes(refusal?.reason);
 
@@ -77,7 +78,9 @@ export function usePaywall(navigation) {
     };
 
   return {
-    notices: paymentNoticesOf(record),
+    notices,
+    hasPitch: !record.isPro && notices.length === 0,
+    changeNote: product && !isOnHold && planChangeNote(record, product.productId, defersDowngrades),
     // A store that is out of reach fails the plans and a restore alike, which is said once.
     plans: !(offer.problem && isFailure) && {
       offer: { ...offer, reload: afresh(offer.reload) },
@@ -89,7 +92,6 @@ export function usePaywall(navigation) {
     checkout: {
       busyWith,
       refusal: refusal && { ...refusal, isFailure },
-      note: product && !isOnHold && planChangeNote(record, product.productId, defersDowngrades),
       canPurchase: product !== undefined && canBuy(record, product.productId),
       onPurchase: afresh(() => buyPro(product.productId)),
       onRestore: afresh(() => {

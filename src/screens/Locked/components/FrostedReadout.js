@@ -1,9 +1,6 @@
 import { BlurTargetView, BlurView } from 'expo-blur';
 import { useRef } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { INKS } from '../../../constants/tokens';
-import { contrastOf } from '../../../utils/color/contrast';
-import { rgbOfHex } from '../../../utils/color/space';
 import { styles } from '../styles';
 
 // Bars stand in for the name and codes: a blur hides nothing from a screen reader.
@@ -13,16 +10,15 @@ const BARS = [
   { width: '70%', height: 8 },
 ];
 
-/** Every platform's blur tints what is under it, so it covers this panel and not the color. */
-export function FrostedReadout({ hex }) {
+/** Every platform's blur tints what is under it, so it covers a white panel, never the color. */
+export function FrostedReadout() {
   const target = useRef(null);
-  const ink = INKS[contrastOf(rgbOfHex(hex)).ink];
   return (
     <View style={styles.readout}>
       <BlurTargetView ref={target}>
-        <View style={[styles.bars, { backgroundColor: hex }]}>
+        <View style={styles.bars}>
           {BARS.map((size) => (
-            <View key={size.width} style={[size, { backgroundColor: ink }]} />
+            <View key={size.width} style={[styles.bar, size]} />
           ))}
         </View>
       </BlurTargetView>

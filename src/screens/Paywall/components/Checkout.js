@@ -4,10 +4,10 @@ import { WAITING_FOR_STORE } from '../../../constants/statements';
 import { styles } from '../styles';
 
 /** The footer. A request that was refused is tried again by its own button. */
-export function Checkout({ busyWith, refusal, note, canPurchase, onPurchase, onRestore }) {
+export function Checkout({ busyWith, refusal, canPurchase, onPurchase, onRestore }) {
   const isBusy = busyWith !== null;
   const toRetry = refusal?.reason === 'empty' ? null : refusal?.request;
-  const message = isBusy ? WAITING_FOR_STORE : (refusal?.message ?? note);
+  const message = isBusy ? WAITING_FOR_STORE : refusal?.message;
   const isAlarming = !isBusy && refusal?.isFailure;
   return (
     <>

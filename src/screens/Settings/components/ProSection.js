@@ -22,7 +22,7 @@ export function ProSection() {
       />
       {noticesOf(record).map(({ remedy, ...words }) => (
         <SettingRow key={words.title} testID="pro-notice" icon="alert-circle-outline" {...words}>
-          <RemedyButton remedy={remedy} />
+          {remedy === 'check' && <RemedyButton remedy={remedy} />}
         </SettingRow>
       ))}
       {record.tier !== 'lifetime' && !isUnconfirmed(record) && (
@@ -34,19 +34,19 @@ export function ProSection() {
         />
       )}
       <SettingRow
+        testID="manage-subscription"
+        role="link"
+        icon="card-outline"
+        title="Manage subscription"
+        onPress={manageSubscription}
+      />
+      <SettingRow
         testID="restore-purchases"
         icon="refresh-outline"
         title="Restore purchases"
         detail={busyWith && WAITING_FOR_STORE}
         disabled={busyWith !== null}
         onPress={restorePro}
-      />
-      <SettingRow
-        testID="manage-subscription"
-        role="link"
-        icon="card-outline"
-        title="Manage subscription"
-        onPress={manageSubscription}
       />
     </Section>
   );
