@@ -37,11 +37,9 @@ export const loadEntitlement = () => keepStored(useEntitlement, RECORD, recordIn
 let lastAsked = 0;
 let lastAnswered = 0;
 
-const isOutdated = (turn) => turn < lastAnswered;
-
 /** Applies what the store has said: just now, or in answer to the question of an earlier turn. */
 export function recordOutcome(change, turn = ++lastAsked) {
-  if (isOutdated(turn)) return;
+  if (turn < lastAnswered) return;
   lastAnswered = turn;
   const before = useEntitlement.getState();
   const after = change(before);
@@ -64,12 +62,10 @@ export async function checkEntitlement() {
     return null;
   } catch (refusal) {
     logFailure('Checking Pro', refusal.cause ?? refusal);
-    if (!isOutdated(turn)) {
-      useEntitlement.setState((record) => ({
-        ...afterFailedCheck(record, Date.now(), refusal.reason === 'restricted'),
-        checkRefusal: refusal,
-      }));
-    }
+    useEntitlement.setState((record) => ({
+      ...afterFailedCheck(record, Date.now(), refusal.reason === 'restricted'),
+      checkRefusal: refusal,
+    }));
     return refusal;
   }
 }

@@ -120,9 +120,23 @@ describe('a slow store', () => {
     expect(app.text('toast')).toMatch(toast);
   });
 
-  test('prices that never come end in a message and Retry', async () => {
-    device.iap.delays.fetchProducts = Infinity;
+  test('a payment that is taken although the sheet reports a failure unlocks', async () => {
+    Object.assign(device.iap, { outcome: 'failure', delays: { requestPurchase: 100 } });
     const app = await openPaywall();
+    await app.tap('purchase');
+    device.iap.add('pro_yearly');
+    await app.wait(100);
+    expect([app.has('purchase'), isLocked(app)]).toEqual([false, false]);
+  });
+
+  test.each([
+    ['a new user', []],
+    ['a subscriber', ['pro_weekly']],
+  ])('for %s, prices that never come end in a message and Retry', async (_, owned) => {
+    owned.forEach((productId) => device.iap.add(productId));
+    device.iap.delays.fetchProducts = Infinity;
+    const app = await startApp({}, RELEASE);
+    await app.tap('tab-settings', 'see-plans');
     await app.wait(10000);
     expect(app.text('offer-problem')).toContain('The store did not answer');
     device.iap.delays = {};
