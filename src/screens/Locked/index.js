@@ -27,7 +27,9 @@ export function LockedGenerateScreen() {
     <View testID="swatch" style={[styles.swatch, { backgroundColor: hex, paddingTop: top }]}>
       {isFocused && <StatusBar style={ink === 'white' ? 'light' : 'dark'} />}
       <ScrollView contentContainerStyle={styles.content}>
-        <FrostedReadout />
+        <View style={styles.card}>
+          <FrostedReadout />
+        </View>
         <View style={styles.card}>
           {notice ? (
             <NoticePrompt notice={notice} unlockID="unlock" />
