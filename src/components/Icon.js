@@ -1,15 +1,21 @@
 import font from '@expo/vector-icons/build/vendor/react-native-vector-icons/Fonts/Ionicons.ttf';
-import glyphs from '@expo/vector-icons/build/vendor/react-native-vector-icons/glyphmaps/Ionicons.json';
-import createIconSet from '@expo/vector-icons/createIconSet';
 import { memo } from 'react';
+import { StyleSheet, Text } from 'react-native';
+import { GLYPHS } from '../constants/glyphs';
 import { THEME } from '../constants/tokens';
 
-// The stock set is named in lowercase, so phones would not find the copy embedded in the app.
-const Ionicons = createIconSet(glyphs, 'Ionicons', font);
+/** Also the name by which phones find the copy that app.config.js embeds. */
+const FAMILY = 'Ionicons';
+
+export const ICON_FONT = { [FAMILY]: font };
 
 /** A decorative icon: the control around it carries the label. */
 export const Icon = memo(function Icon({ name, size = 22, color = THEME.text }) {
-  return <Ionicons name={name} size={size} color={color} aria-hidden selectable={false} />;
+  return (
+    <Text aria-hidden allowFontScaling={false} style={[styles.icon, { fontSize: size, color }]}>
+      {GLYPHS[name]}
+    </Text>
+  );
 });
 
-Icon.font = Ionicons.font;
+const styles = StyleSheet.create({ icon: { fontFamily: FAMILY, userSelect: 'none' } });

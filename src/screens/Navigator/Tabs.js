@@ -18,10 +18,20 @@ const TABS = [
     name: ROUTES.generate,
     screen: GenerateScreen,
     locked: LockedGenerateScreen,
-    icon: 'color-palette',
+    icons: ['color-palette', 'color-palette-outline'],
   },
-  { name: ROUTES.archive, screen: ArchiveScreen, locked: LockedArchiveScreen, icon: 'grid' },
-  { name: ROUTES.settings, screen: SettingsScreen, locked: SettingsScreen, icon: 'settings' },
+  {
+    name: ROUTES.archive,
+    screen: ArchiveScreen,
+    locked: LockedArchiveScreen,
+    icons: ['grid', 'grid-outline'],
+  },
+  {
+    name: ROUTES.settings,
+    screen: SettingsScreen,
+    locked: SettingsScreen,
+    icons: ['settings', 'settings-outline'],
+  },
 ];
 
 /** On the base control, so that the second half of a double tap cannot change tabs. */
@@ -34,12 +44,12 @@ const tabBarButton = ({
   ...props
 }) => <Tappable {...props} />;
 
-const optionsOf = ({ name, icon }) => ({
+const optionsOf = ({ name, icons: [filled, outlined] }) => ({
   tabBarButtonTestID: `tab-${name.toLowerCase()}`,
   tabBarAccessibilityLabel: name,
   tabBarIcon: ({ focused }) => (
     <Icon
-      name={focused ? icon : `${icon}-outline`}
+      name={focused ? filled : outlined}
       size={24}
       color={focused ? THEME.accent : THEME.secondary}
     />
