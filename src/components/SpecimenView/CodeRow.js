@@ -1,68 +1,65 @@
-import { memo, useCallback, useMemo } from 'react';
-import { Text, View, useWindowDimensions } from 'react-native';
-import { ALPHA, CONTENT_WIDTH } from '../../constants/tokens';
+import { use } from 'react';
+import { View, useWindowDimensions } from 'react-native';
+import { CONTENT_WIDTH } from '../../constants/tokens';
 import { useSettings } from '../../stores/settings';
 import { codeFit } from '../../utils/color/codeFit';
-import { CODES, codeText } from '../../utils/color/forms';
-import { IconButton } from '../IconButton';
+import { CODES } from '../../utils/color/forms';
+import { Tappable } from '../Tappable';
 import { CodeText } from './CodeText';
 import { CopyTarget } from './CopyTarget';
-import { LABEL_WIDTH, ROW_TRIMMINGS, styles } from './styles';
+import { InkedIcon, InkedText } from './Inked';
+import { Ink, ShownColor } from './shown';
+import { LABEL_WIDTH, ROW_TRIMMINGS, inkedText, styles } from './styles';
 
 /** From this text size up, the code goes under its label and has the row's whole width. */
 const STACKING_SCALE = 1.25;
 
-function useLayout(code, form, isRoomy) {
-  const { width: screenWidth, fontScale } = useWindowDimensions();
-  return useMemo(() => {
-    const isStacked = fontScale >= STACKING_SCALE;
-    const labelWidth = LABEL_WIDTH * fontScale;
-    const width =
-      Math.min(screenWidth, CONTENT_WIDTH) - ROW_TRIMMINGS - (isStacked ? 0 : labelWidth);
-    const fit = codeFit(code, form, { width, largest: isRoomy ? 22 : 17, fontScale });
-    return { ...fit, isStacked, labelWidth };
-  }, [code, form, isRoomy, screenWidth, fontScale]);
+function ShownCode({ write, fontSize, testID }) {
+  const style = [styles.code, inkedText[use(Ink)], { fontSize }];
+  return <CodeText testID={testID} text={write(use(ShownColor).color)} style={style} />;
 }
 
-export const CodeRow = memo(function CodeRow({ code, color, ink, isRoomy, onOpenForms }) {
+export function CodeRow({ code, isRoomy, onOpenForms }) {
   const form = useSettings(({ forms }) => forms[code]);
-  const { fontSize, minHeight, isStacked, labelWidth } = useLayout(code, form, isRoomy);
-  const text = codeText(color, code, form);
-  const name = CODES[code].label;
-  const formsLabel = `Other ${name} forms`;
-  const openForms = useCallback(() => onOpenForms(code), [code, onOpenForms]);
+  const { width, fontScale } = useWindowDimensions();
+  const isStacked = fontScale >= STACKING_SCALE;
+  const labelWidth = LABEL_WIDTH * fontScale;
+  const { fontSize, minHeight } = codeFit(code, form, {
+    width: Math.min(width, CONTENT_WIDTH) - ROW_TRIMMINGS - (isStacked ? 0 : labelWidth),
+    largest: isRoomy ? 22 : 17,
+    fontScale,
+  });
+  const { label, forms } = CODES[code];
+  const formsLabel = `Other ${label} forms`;
   return (
-    <View style={[styles.row, { borderColor: ink + ALPHA.rule }]}>
+    <View style={styles.row}>
       <CopyTarget
         testID={`code-${code}`}
-        name={name}
-        text={text}
-        ink={ink}
-        onLongPress={openForms}
+        name={label}
+        write={forms[form].write}
+        onLongPress={onOpenForms}
         accessibilityActions={[{ name: 'forms', label: formsLabel }]}
-        onAccessibilityAction={openForms}
+        onAccessibilityAction={onOpenForms}
         style={[styles.rowTarget, isRoomy && styles.roomyRow]}
       >
         <View style={isStacked ? styles.stacked : styles.sideBySide}>
-          <Text style={[styles.rowLabel, { color: ink, width: labelWidth }]}>{name}</Text>
+          <View style={{ width: labelWidth }}>
+            <InkedText style={styles.rowLabel}>{label}</InkedText>
+          </View>
           <View style={[styles.codeBox, { minHeight }]}>
-            <CodeText
-              testID={`text-${code}`}
-              text={text}
-              style={[styles.code, { color: ink, fontSize }]}
-            />
+            <ShownCode testID={`text-${code}`} write={forms[form].write} fontSize={fontSize} />
           </View>
         </View>
       </CopyTarget>
-      <IconButton
+      <Tappable
         testID={`forms-${code}`}
-        icon="ellipsis-horizontal"
-        size={18}
-        ink={ink}
         label={formsLabel}
-        onPress={openForms}
+        onPress={onOpenForms}
+        pressedStyle={styles.pressed}
         style={styles.more}
-      />
+      >
+        <InkedIcon name="ellipsis-horizontal" size={18} />
+      </Tappable>
     </View>
   );
-});
+}

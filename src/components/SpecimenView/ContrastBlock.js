@@ -1,47 +1,58 @@
-import { memo } from 'react';
-import { Text, View } from 'react-native';
-import { ALPHA, INKS } from '../../constants/tokens';
+import { use } from 'react';
+import { View } from 'react-native';
+import { INKS } from '../../constants/tokens';
 import { ratioText } from '../../utils/color/contrast';
 import { Icon } from '../Icon';
 import { Tappable } from '../Tappable';
 import { GRADE_MARKS } from './grades';
+import { InkedIcon, InkedText } from './Inked';
+import { ShownColor } from './shown';
 import { styles } from './styles';
 
-function ContrastLine({ against, ratio, grade, hex, ink }) {
-  const rule = { borderColor: ink + ALPHA.rule };
+const FIELDS = {
+  white: { ratio: 'vsWhite', grade: 'gradeWhite' },
+  black: { ratio: 'vsBlack', grade: 'gradeBlack' },
+};
+
+const Sample = () => <Icon name="text" size={16} color={use(ShownColor).color.hex} />;
+
+function Figures({ against }) {
+  const { readout } = use(ShownColor);
+  const { ratio, grade } = FIELDS[against];
   return (
-    <View style={styles.contrastLine}>
-      <View style={[styles.sample, rule, { backgroundColor: INKS[against] }]}>
-        <Icon name="text" size={16} color={hex} />
-      </View>
-      <View testID={`contrast-${against}`} style={styles.contrastWords}>
-        <Text style={[styles.against, { color: ink }]}>{`vs ${against} `}</Text>
-        <Text style={[styles.ratio, { color: ink }]}>{`${ratio} : 1 `}</Text>
-        <Text style={[styles.grade, { color: ink }]}>{grade}</Text>
-      </View>
-      <Icon name={GRADE_MARKS[grade].icon} size={20} color={ink} />
-    </View>
+    <>
+      <InkedText style={styles.ratio}>{`${ratioText(readout[ratio])} : 1 `}</InkedText>
+      <InkedText style={styles.grade}>{readout[grade]}</InkedText>
+    </>
   );
 }
 
-export const ContrastBlock = memo(function ContrastBlock({ hex, readout, ink, isRoomy, onPress }) {
-  const lines = [
-    { against: 'white', ratio: ratioText(readout.vsWhite), grade: readout.gradeWhite },
-    { against: 'black', ratio: ratioText(readout.vsBlack), grade: readout.gradeBlack },
-  ];
-  const spoken = lines.map(({ against, ratio, grade }) => `${ratio} to 1 on ${against}, ${grade}.`);
+function GradeMark({ against }) {
+  const grade = use(ShownColor).readout[FIELDS[against].grade];
+  return <InkedIcon name={GRADE_MARKS[grade].icon} size={20} />;
+}
+
+export function ContrastBlock({ isRoomy, onPress }) {
   return (
     <Tappable
       testID="contrast"
-      label={`Contrast ${spoken.join(' ')}`}
-      accessibilityHint="Explains the grades"
-      ink={ink}
+      accessibilityHint="Explains the contrast grades"
       onPress={onPress}
-      style={[styles.contrast, isRoomy && styles.roomyContrast, { borderColor: ink + ALPHA.rule }]}
+      pressedStyle={styles.pressed}
+      style={[styles.contrast, isRoomy && styles.roomyContrast]}
     >
-      {lines.map((line) => (
-        <ContrastLine key={line.against} {...line} hex={hex} ink={ink} />
+      {Object.keys(FIELDS).map((against) => (
+        <View key={against} style={styles.contrastLine}>
+          <View style={[styles.sample, { backgroundColor: INKS[against] }]}>
+            <Sample />
+          </View>
+          <View testID={`contrast-${against}`} style={styles.contrastWords}>
+            <InkedText style={styles.against}>{`vs ${against} `}</InkedText>
+            <Figures against={against} />
+          </View>
+          <GradeMark against={against} />
+        </View>
       ))}
     </Tappable>
   );
-});
+}

@@ -1,23 +1,37 @@
-import { useRef } from 'react';
+import { use, useRef } from 'react';
+import { View } from 'react-native';
+import { INKS } from '../../constants/tokens';
 import { copy, useCopying } from '../../stores/copying';
 import { Icon } from '../Icon';
 import { Tappable } from '../Tappable';
-import { COPY_ICON_SIZE } from './styles';
+import { Ink, ShownColor, ShownColorRef } from './shown';
+import { COPY_ICON_SIZE, styles } from './styles';
 
 /** A press follows its finger's lift within this time; a later one is a screen reader's, with no finger. */
 const LIFT_TO_PRESS_MS = 300;
 
-function CopyMark({ text, ink }) {
-  const isCopied = useCopying(({ copiedText }) => copiedText === text);
-  return <Icon name={isCopied ? 'checkmark' : 'copy-outline'} size={COPY_ICON_SIZE} color={ink} />;
+function CopyMark({ write }) {
+  const { color } = use(ShownColor);
+  const isCopied = useCopying(({ copiedText }) => !!copiedText && copiedText === write(color));
+  return (
+    <Icon
+      name={isCopied ? 'checkmark' : 'copy-outline'}
+      size={COPY_ICON_SIZE}
+      color={INKS[use(Ink)]}
+    />
+  );
 }
 
-/** Copies the text that it had when the finger came down, and shows a check mark once it has. */
-export function CopyTarget({ name, text, ink, children, ...props }) {
+/**
+ * Copies `write(color)` of the color that was shown when the finger came down, and shows a check
+ * mark once it has. A screen reader reads its texts and then "Copy".
+ */
+export function CopyTarget({ name, write, children, ...props }) {
+  const shown = use(ShownColorRef);
   const touch = useRef(null);
 
   function onPressIn() {
-    touch.current = { text, liftedAt: Infinity };
+    touch.current = { color: shown.current, liftedAt: Infinity };
   }
 
   function onPressOut() {
@@ -26,22 +40,23 @@ export function CopyTarget({ name, text, ink, children, ...props }) {
 
   function onPress() {
     const isSameTouch = touch.current && Date.now() - touch.current.liftedAt < LIFT_TO_PRESS_MS;
-    copy(name, isSameTouch ? touch.current.text : text);
+    copy(name, write(isSameTouch ? touch.current.color : shown.current));
     touch.current = null;
   }
 
   return (
     <Tappable
       repeats
-      label={`Copy ${name} ${text}`}
-      ink={ink}
+      pressedStyle={styles.pressed}
       onPressIn={onPressIn}
       onPressOut={onPressOut}
       onPress={onPress}
       {...props}
     >
       {children}
-      <CopyMark text={text} ink={ink} />
+      <View role="img" aria-label="Copy">
+        <CopyMark write={write} />
+      </View>
     </Tappable>
   );
 }

@@ -1,3 +1,4 @@
+import { use } from 'react';
 import { Text, View } from 'react-native';
 import { THEME, TYPE } from '../../constants/tokens';
 import { copy } from '../../stores/copying';
@@ -8,14 +9,15 @@ import { Dialog, DialogBody } from '../Dialog';
 import { Icon } from '../Icon';
 import { Tappable } from '../Tappable';
 import { CodeText } from './CodeText';
+import { ShownColor } from './shown';
 import { styles } from './styles';
 
-function FormChoice({ text, use, isRowForm, ...props }) {
+function FormChoice({ text, purpose, isRowForm, ...props }) {
   return (
     <Tappable
       role="radio"
       aria-checked={isRowForm}
-      label={`Copy ${text}, ${use}`}
+      label={`Copy ${text}, ${purpose}`}
       style={[styles.form, isRowForm && styles.rowForm]}
       {...props}
     >
@@ -25,14 +27,15 @@ function FormChoice({ text, use, isRowForm, ...props }) {
       />
       <View style={styles.words}>
         <CodeText text={text} style={TYPE.code} />
-        <Text style={TYPE.caption}>{use}</Text>
+        <Text style={TYPE.caption}>{purpose}</Text>
       </View>
     </Tappable>
   );
 }
 
 /** Every form of one code. A tap copies a form, makes it the row's own and closes the list. */
-export function FormsDialog({ code, color, onClose }) {
+export function FormsDialog({ code, onClose }) {
+  const { color } = use(ShownColor);
   const rowForms = useSettings(({ forms }) => forms);
   const { label, forms } = CODES[code];
 
@@ -51,12 +54,12 @@ export function FormsDialog({ code, color, onClose }) {
     <Dialog title={`${label} forms`} onClose={onClose}>
       <DialogBody>
         <Text style={TYPE.note}>Tap a form to copy it. The row keeps it.</Text>
-        {Object.entries(forms).map(([form, { use, write }]) => (
+        {Object.entries(forms).map(([form, { purpose, write }]) => (
           <FormChoice
             key={form}
             testID={`form-${code}-${form}`}
             text={write(color)}
-            use={use}
+            purpose={purpose}
             isRowForm={form === rowForms[code]}
             onPress={() => choose(form)}
           />

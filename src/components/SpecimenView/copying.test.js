@@ -265,3 +265,14 @@ test('Export offers its text to select too, unless it is too long for that', asy
   await app.tap('copy-export');
   expect(app.getByText(/too long to select by hand/)).toBeTruthy();
 });
+
+test('a screen reader hears a row’s label, its code and that it copies', async () => {
+  const app = await start();
+  const said = (node) =>
+    typeof node === 'string'
+      ? [node]
+      : node.props['aria-hidden']
+        ? []
+        : (node.props['aria-label'] ?? node.children.flatMap(said));
+  expect(said(app.get('code-hex'))).toEqual(['HEX', '#3A7BD5', 'Copy']);
+});

@@ -1,8 +1,10 @@
 import { StyleSheet } from 'react-native';
 import {
+  ALPHA,
   COLUMN,
   GAP,
   HEADER_HEIGHT,
+  INKS,
   MONO,
   ROUND,
   ROW,
@@ -28,6 +30,12 @@ const COPY_TARGET = {
   paddingVertical: GAP.x1,
   borderRadius: ROUND.control,
 };
+
+const forEachInk = (styleOf) =>
+  StyleSheet.create({ white: styleOf(INKS.white), black: styleOf(INKS.black) });
+
+export const inkedText = forEachInk((color) => ({ color }));
+export const inkedRule = forEachInk((ink) => ({ backgroundColor: ink + ALPHA.rule }));
 
 export const styles = StyleSheet.create({
   screen: { flex: 1 },
@@ -55,18 +63,21 @@ export const styles = StyleSheet.create({
   name: { flex: 1, fontSize: 28, fontWeight: '700', letterSpacing: -0.5 },
   roomyName: { fontSize: 36, letterSpacing: -1 },
 
-  row: { ...ROW, borderTopWidth: 1 },
+  rule: { height: 1 },
+  // Fading shows on any color, and needs no ink.
+  pressed: { opacity: 0.5 },
+  row: ROW,
   rowTarget: { ...COPY_TARGET, flex: 1, minHeight: 48 },
   roomyRow: { minHeight: 58 },
   sideBySide: { ...ROW, flex: 1 },
   stacked: { flex: 1 },
-  rowLabel: { flexShrink: 0, fontFamily: MONO, fontSize: 12, letterSpacing: 1 },
+  rowLabel: { fontFamily: MONO, fontSize: 12, letterSpacing: 1 },
   codeBox: { flexShrink: 1, justifyContent: 'center' },
   code: { fontFamily: MONO },
   parts: { flexDirection: 'row', flexWrap: 'wrap' },
-  more: { marginRight: -MORE_OVERHANG },
+  more: { alignItems: 'center', justifyContent: 'center', marginRight: -MORE_OVERHANG },
 
-  contrast: { gap: GAP.x2, paddingVertical: GAP.x3, borderTopWidth: 1 },
+  contrast: { gap: GAP.x2, paddingVertical: GAP.x3 },
   roomyContrast: { gap: GAP.x3, paddingTop: GAP.x4, paddingBottom: GAP.x6 },
   contrastLine: { ...ROW, gap: GAP.x2 },
   sample: {
@@ -76,6 +87,7 @@ export const styles = StyleSheet.create({
     justifyContent: 'center',
     borderRadius: ROUND.control,
     borderWidth: 1,
+    borderColor: THEME.outline,
   },
   contrastWords: { ...ROW, flex: 1, flexWrap: 'wrap', columnGap: GAP.x1 },
   against: { fontSize: 14, minWidth: 58 },

@@ -1,3 +1,4 @@
+import { StyleSheet } from 'react-native';
 import { startApp } from '../../../test/app';
 import { withHistory, withPalette, withPro, withSaved } from '../../../test/stored';
 
@@ -93,7 +94,9 @@ test('each grade has a shape of its own, and a tap on the block says what they a
   const shapes = () =>
     app
       .get('contrast')
-      .findAll(({ type, props }) => type === 'Text' && props.style?.[0]?.fontSize === 20)
+      .findAll(
+        ({ type, props }) => type === 'Text' && StyleSheet.flatten(props.style).fontSize === 20,
+      )
       .map(({ children }) => children[0]);
   const largeAndAa = shapes();
   await app.tap('back');
@@ -104,7 +107,7 @@ test('each grade has a shape of its own, and a tap on the block says what they a
 
 test('the status bar and the text follow the color', async () => {
   const app = await startApp(showing('#FFFF00', '#000080'));
-  const look = () => [app.statusBar(), app.get('color-name').props.style.at(-1).color];
+  const look = () => [app.statusBar(), StyleSheet.flatten(app.get('color-name').props.style).color];
   expect(look()).toEqual(['light-content', '#FFFFFF']);
   await app.tap('back');
   expect(look()).toEqual(['dark-content', '#000000']);
@@ -115,8 +118,7 @@ test('a tap vibrates unless haptics are off', async () => {
   await app.tap('swatch');
   expect(device.haptics.mock.calls).toEqual([['light']]);
   await app.tap('tab-settings');
-  app.fireEvent(app.get('haptics'), 'valueChange', false);
-  await app.tap('tab-generate', 'swatch', 'code-hex');
+  await app.tap('haptics', 'tab-generate', 'swatch', 'code-hex');
   expect(device.haptics).toHaveBeenCalledTimes(1);
 });
 

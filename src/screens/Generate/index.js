@@ -1,3 +1,4 @@
+import { useCallback } from 'react';
 import { RemoveColorsDialog } from '../../components/RemoveColorsDialog';
 import { SpecimenView } from '../../components/SpecimenView';
 import { Toolbar } from './components/Toolbar';
@@ -5,13 +6,14 @@ import { useGenerate } from './useGenerate';
 
 export function GenerateScreen() {
   const { hex, isFirstColor, next, toggleSaved, hexInQuestion, dropQuestion } = useGenerate();
+  const toolbar = useCallback((ink) => <Toolbar ink={ink} onStar={toggleSaved} />, [toggleSaved]);
   return (
     <>
       <SpecimenView
         hex={hex}
         hint={isFirstColor ? 'Tap for a new color' : null}
         onSwatchPress={next}
-        toolbar={(ink) => <Toolbar ink={ink} onStar={toggleSaved} />}
+        toolbar={toolbar}
       />
       {hexInQuestion && <RemoveColorsDialog hexes={[hexInQuestion]} onClose={dropQuestion} />}
     </>

@@ -15,24 +15,24 @@ export const CODES = {
   hex: {
     label: 'HEX',
     forms: {
-      standard: { use: 'Standard', write: ({ hex }) => hex },
-      bare: { use: 'Six-character fields', write: ({ hex }) => hex.slice(1) },
-      lower: { use: 'Lowercase', write: ({ hex }) => hex.toLowerCase() },
-      argb: { use: 'Compose, Flutter', write: ({ hex }) => `0xFF${hex.slice(1)}` },
+      standard: { purpose: 'Standard', write: ({ hex }) => hex },
+      bare: { purpose: 'Six-character fields', write: ({ hex }) => hex.slice(1) },
+      lower: { purpose: 'Lowercase', write: ({ hex }) => hex.toLowerCase() },
+      argb: { purpose: 'Compose, Flutter', write: ({ hex }) => `0xFF${hex.slice(1)}` },
     },
   },
   rgb: {
     label: 'RGB',
     forms: {
-      standard: { use: 'Standard', write: ({ r, g, b }) => `${r}, ${g}, ${b}` },
-      css: { use: 'CSS', write: ({ r, g, b }) => `rgb(${r}, ${g}, ${b})` },
-      channels: { use: 'CSS variables', write: ({ r, g, b }) => `${r} ${g} ${b}` },
+      standard: { purpose: 'Standard', write: ({ r, g, b }) => `${r}, ${g}, ${b}` },
+      css: { purpose: 'CSS', write: ({ r, g, b }) => `rgb(${r}, ${g}, ${b})` },
+      channels: { purpose: 'CSS variables', write: ({ r, g, b }) => `${r} ${g} ${b}` },
       unit: {
-        use: 'Shaders, game engines',
+        purpose: 'Shaders, game engines',
         write: ({ r, g, b }) => `${fraction(r)}, ${fraction(g)}, ${fraction(b)}`,
       },
       swiftui: {
-        use: 'SwiftUI',
+        purpose: 'SwiftUI',
         write: ({ r, g, b }) =>
           `Color(red: ${fraction(r)}, green: ${fraction(g)}, blue: ${fraction(b)})`,
       },
@@ -42,12 +42,15 @@ export const CODES = {
     label: 'HSL',
     forms: {
       standard: {
-        use: 'Standard',
+        purpose: 'Standard',
         write: (color) => inDegrees(wholeHslOf(color) ?? decimalHslOf(color)),
       },
-      css: { use: 'CSS', write: (color) => inCss(decimalHslOf(color)) },
-      channels: { use: 'CSS variables', write: (color) => inChannels(decimalHslOf(color)) },
-      rounded: { use: 'Rounded, can be slightly off', write: (color) => inDegrees(hslOf(color)) },
+      css: { purpose: 'CSS', write: (color) => inCss(decimalHslOf(color)) },
+      channels: { purpose: 'CSS variables', write: (color) => inChannels(decimalHslOf(color)) },
+      rounded: {
+        purpose: 'Rounded, can be slightly off',
+        write: (color) => inDegrees(hslOf(color)),
+      },
     },
   },
 };

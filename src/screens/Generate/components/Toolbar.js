@@ -1,5 +1,4 @@
 import { useNavigation } from '@react-navigation/native';
-import { memo } from 'react';
 import { Text, View } from 'react-native';
 import { Icon } from '../../../components/Icon';
 import { IconButton } from '../../../components/IconButton';
@@ -65,28 +64,28 @@ function Star({ ink, onPress }) {
   const { hex } = useGenerator(currentSpecimen);
   const isSaved = useArchive(({ colors }) => colors.byHex.has(hex));
   return (
-    <View collapsable={false} style={[styles.side, styles.end]}>
-      <IconButton
-        testID="star"
-        repeats
-        role="switch"
-        aria-checked={isSaved}
-        icon={isSaved ? 'star' : 'star-outline'}
-        size={24}
-        ink={ink}
-        label="Save color"
-        onPress={onPress}
-      />
-    </View>
+    <IconButton
+      testID="star"
+      repeats
+      role="switch"
+      aria-checked={isSaved}
+      icon={isSaved ? 'star' : 'star-outline'}
+      size={24}
+      ink={ink}
+      label="Save color"
+      onPress={onPress}
+    />
   );
 }
 
-export const Toolbar = memo(function Toolbar({ ink, onStar }) {
+export function Toolbar({ ink, onStar }) {
   return (
     <>
       <HistoryArrows ink={ink} />
       <ModeChip ink={ink} />
-      <Star ink={ink} onPress={onStar} />
+      <View collapsable={false} style={[styles.side, styles.end]}>
+        <Star ink={ink} onPress={onStar} />
+      </View>
     </>
   );
-});
+}
