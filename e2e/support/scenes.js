@@ -1,6 +1,14 @@
 // Every screen and state of the app.
+import { withPendingPayment, withWeeklyBesideLifetime } from '../../test/billing';
 import { distinctHexes } from '../../test/random';
-import { withHistory, withPalette, withPro, withSaved, withTestStore } from '../../test/stored';
+import {
+  daysAgo,
+  withHistory,
+  withPalette,
+  withPro,
+  withSaved,
+  withTestStore,
+} from '../../test/stored';
 
 const HEXES = ['#FFFFFF', ...distinctHexes(29, 5)];
 const FULL = {
@@ -24,6 +32,14 @@ export const SCENES = {
     'purchase',
   ],
   'paywall-unavailable': [withTestStore('unreachable'), ['unlock'], 'reload-products'],
+  'locked-unconfirmed': [
+    withPro({ checked: daysAgo(8), outcome: 'unreachable' }),
+    [],
+    'remedy-check',
+  ],
+  'paywall-pending': [withPendingPayment('yearly'), ['unlock'], 'payment-notice'],
+  'paywall-change': [FULL, ['tab-settings', 'see-plans'], 'product-weekly'],
+  'settings-still-renewing': [withWeeklyBesideLifetime(), ['tab-settings'], 'pro-notice'],
   'generate-first': [{ ...withPro(), ...withHistory('#11271B') }, [], 'color-name'],
   generate: [FULL, ['star'], 'color-name'],
   copied: [FULL, ['back', 'code-hex'], 'toast'],

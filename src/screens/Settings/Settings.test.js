@@ -19,7 +19,7 @@ test.each([
 
 test('the default mode and haptics are kept', async () => {
   let app = await openSettings(withPro());
-  app.fireEvent(app.get('haptics'), 'valueChange', false);
+  app.fireEvent(app.getByLabelText('Haptics'), 'valueChange', false);
   await app.tap('default-spread');
   app = await startApp();
   await app.tap('swatch');
@@ -48,7 +48,9 @@ test('the sections have headings, and the controls names that reach a phone', as
   );
   await app.tap('restore-purchases');
   expect(
-    ['haptics', 'restore-purchases'].map((id) => app.get(id).props.accessibilityLabel),
+    [app.getByRole('switch'), app.get('restore-purchases')].map(
+      ({ props }) => props.accessibilityLabel,
+    ),
   ).toEqual(['Haptics', 'Restore purchases. Waiting for the store…']);
 });
 

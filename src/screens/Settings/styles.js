@@ -16,6 +16,6 @@ export const styles = StyleSheet.create({
   },
   rowWords: { flex: 1 },
   beneathRow: { paddingHorizontal: GAP.x4, paddingBottom: GAP.x4 },
-  // On iOS a Switch otherwise sits at the top of its row.
-  switch: { alignSelf: 'center' },
+  switch: { justifyContent: 'center', marginVertical: -GAP.x2 },
+  untouchable: { pointerEvents: 'none' },
 });
