@@ -5,19 +5,20 @@ export const CELL_COUNT = 4096;
 
 export const cellOf = ({ r, g, b }) => ((r >> 4) << 8) | (g & 0xf0) | (b >> 4);
 
-/** The index, among ascending `candidates`, of the entry at the least ΔE76. The first wins a tie. */
-export function nearestAmong(candidates, entries, { l, a, b }) {
+/** The index, among ascending `candidates`, of the Lab at the least ΔE76. The first wins a tie. */
+export function nearestAmong(candidates, labs, { l, a, b }) {
   let nearest = 0;
   let least = Infinity;
-  for (let i = 0; i < candidates.length; i++) {
-    const lab = entries[candidates[i]].lab;
+  for (let i = 0, count = candidates.length; i < count; i++) {
+    const index = candidates[i];
+    const lab = labs[index];
     const dl = lab[0] - l;
     const da = lab[1] - a;
     const db = lab[2] - b;
     const squared = dl * dl + da * da + db * db;
     if (squared < least) {
       least = squared;
-      nearest = candidates[i];
+      nearest = index;
     }
   }
   return nearest;
