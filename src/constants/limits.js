@@ -6,9 +6,6 @@ export const HISTORY_LENGTH = 51;
 export const PALETTE_MAX_COLORS = 100;
 export const PALETTE_NAME_MAX = 40;
 
-/** Saved colors per stored value: about 14 KB, far from Android's 2 MB row limit. */
-export const ARCHIVE_PAGE_SIZE = 100;
-
 export const OFFLINE_ALLOWANCE_MS = 7 * DAY_MS;
 
 /** For this long after a payment, a store's list that lacks it is taken to be out of date. */

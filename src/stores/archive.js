@@ -1,16 +1,18 @@
 import { create } from 'zustand';
-import { rebuiltColor } from '../services/archiveRecords';
+import { showProblem } from '../services/notices';
 import {
   discardColors,
   discardPalette,
   readArchive,
   storeColor,
   storePalette,
-} from '../services/archiveStorage';
-import { showProblem } from '../services/notices';
+} from '../services/storage';
 
 export const useArchive = create(() => ({
-  /** `loading`, `whole`, or `partial` when some of what is stored could not be read. */
+  /**
+   * `loading`, and then `whole`, `partial` if some of what is stored could not be read, or `newer`
+   * if some is from a newer version. Every action works in each, on what is known so far.
+   */
   status: 'loading',
   /**
    * `byHex` holds the saved colors, oldest first. It is changed in place, so that a star costs the
@@ -23,40 +25,51 @@ export const useArchive = create(() => ({
 
 export const newestFirst = ({ byHex }) => [...byHex.keys()].reverse();
 
-const ascending = (field) => (a, b) => (a[field] < b[field] ? -1 : a[field] > b[field] ? 1 : 0);
+const PROBLEMS = {
+  partial: ["Couldn't read the whole archive", 'Tap Retry in the Archive.'],
+  newer: ['Saved by a newer version', 'Update the app to see the whole archive.'],
+};
+
+const LONG_AGO = new Date(0).toISOString();
+
+/** A saved color of which only the hex is known. It sorts as the oldest. */
+const bareColor = (hex) => ({ id: hex, hex, mode: 'any', createdAt: LONG_AGO, savedAt: LONG_AGO });
+
+const compare = (a, b) => (a < b ? -1 : a > b ? 1 : 0);
+const byAge = (a, b) => compare(a.savedAt, b.savedAt) || compare(a.hex, b.hex);
+
+function putLast(byHex, saved) {
+  byHex.delete(saved.hex);
+  return byHex.set(saved.hex, saved);
+}
+
+/** A color that was saved again before its page was read comes twice, and the later save stands. */
+const oldestFirst = (colors) => colors.sort(byAge).reduce(putLast, new Map());
 
 let latestSave = 0;
 
-function absorb({ colors: read, palettes: readPalettes, isWhole }) {
-  const state = useArchive.getState();
-  // A color saved before its page was read comes twice, and the later save stands.
-  const sorted = [...read, ...state.colors.byHex.values()].sort(ascending('savedAt'));
-  const listed = new Set(sorted.map(({ hex }) => hex));
-  // A palette never points at nothing: a color that only a palette still has is saved again.
-  const rebuilt = [...new Set(readPalettes.flatMap(({ hexes }) => hexes))]
-    .filter((hex) => !listed.has(hex))
-    .map(rebuiltColor);
-  rebuilt.forEach(storeColor);
+function showStored({ status, colors, palettes, isDeleted }) {
+  // A palette never points at nothing: a color that only a palette still has is listed again.
+  const unlisted = new Set(palettes.flatMap(({ hexes }) => hexes));
+  colors.forEach(({ hex }) => unlisted.delete(hex));
+  const bare = [...unlisted].map(bareColor);
+  const all = [...bare, ...colors];
+  const byHex = oldestFirst(all);
+  latestSave = Math.max(latestSave, Date.parse(all[all.length - 1]?.savedAt ?? LONG_AGO));
+  palettes.sort((a, b) => compare(b.createdAt, a.createdAt) || compare(a.id, b.id));
+  useArchive.setState({ status, colors: { byHex }, palettes });
 
-  const byHex = new Map();
-  for (const saved of [...rebuilt, ...sorted]) {
-    byHex.delete(saved.hex);
-    byHex.set(saved.hex, saved);
-  }
-  if (sorted.length) latestSave = Date.parse(sorted[sorted.length - 1].savedAt);
-  useArchive.setState({
-    status: isWhole ? 'whole' : 'partial',
-    colors: { byHex },
-    palettes: [...readPalettes, ...state.palettes].sort(ascending('createdAt')).reverse(),
-  });
-  if (!isWhole) showProblem("Couldn't read the whole archive", 'Nothing was erased.');
+  const deleted = [...byHex.keys()].filter(isDeleted);
+  if (deleted.length) deleteColors(deleted);
+  if (status === 'whole') bare.filter(({ hex }) => byHex.has(hex)).forEach(storeColor);
+  else showProblem(...PROBLEMS[status]);
 }
 
 let lastLoad = Promise.resolve();
 
-/** Reads whatever has not been read yet. Colors can be saved meanwhile. */
+/** Reads whatever has not been read yet. */
 export function loadArchive() {
-  lastLoad = lastLoad.then(readArchive).then(absorb);
+  lastLoad = lastLoad.then(readArchive).then(showStored);
   return lastLoad;
 }
 
@@ -69,10 +82,16 @@ export function saveColor(specimen) {
     ...(byHex.get(specimen.hex) ?? specimen),
     savedAt: new Date(latestSave).toISOString(),
   };
-  byHex.delete(saved.hex);
-  byHex.set(saved.hex, saved);
   storeColor(saved);
-  useArchive.setState({ colors: { byHex } });
+  useArchive.setState({ colors: { byHex: putLast(byHex, saved) } });
+}
+
+/** Puts a deleted entry of `byHex` back in its old place, unless its hex has been saved again. */
+export function restoreColor(saved) {
+  const { byHex } = useArchive.getState().colors;
+  if (byHex.has(saved.hex)) return;
+  storeColor(saved);
+  useArchive.setState({ colors: { byHex: oldestFirst([...byHex.values(), saved]) } });
 }
 
 export function palettesHolding(hexes) {

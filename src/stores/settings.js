@@ -1,24 +1,31 @@
 import { create } from 'zustand';
 import { RECORD_NAMES } from '../constants/recordNames';
 import { vibrate } from '../services/haptics';
+import { keepStored } from '../services/storage';
 import { CODE_IDS, STANDARD_FORMS, isForm } from '../utils/color/forms';
 import { isMode } from '../utils/color/modes';
-import { keepStored } from './keepStored';
 
-const RECORD = {
-  name: RECORD_NAMES.settings,
-  accepts: ({ defaultMode, haptics, forms }) =>
-    isMode(defaultMode) &&
-    typeof haptics === 'boolean' &&
-    CODE_IDS.every((code) => isForm(code, forms[code])),
-};
-
-export const useSettings = create(() => ({
+const DEFAULTS = {
   defaultMode: 'vivid',
   haptics: true,
   /** The form that each code row shows and copies. */
   forms: STANDARD_FORMS,
-}));
+};
+
+const formOf = (code, forms) => (isForm(code, forms?.[code]) ? forms[code] : DEFAULTS.forms[code]);
+
+const RECORD = {
+  name: RECORD_NAMES.settings,
+  accepts: (data) => typeof data === 'object',
+  /** A field that is missing or unknown takes its default, and the others stand. */
+  toState: ({ defaultMode, haptics, forms }) => ({
+    defaultMode: isMode(defaultMode) ? defaultMode : DEFAULTS.defaultMode,
+    haptics: typeof haptics === 'boolean' ? haptics : DEFAULTS.haptics,
+    forms: Object.fromEntries(CODE_IDS.map((code) => [code, formOf(code, forms)])),
+  }),
+};
+
+export const useSettings = create(() => DEFAULTS);
 
 export const loadSettings = () => keepStored(useSettings, RECORD, (settings) => settings);
 

@@ -1,0 +1,4 @@
+// A record is `{ name, accepts(data) }`. docs/storage.md has the format and what a fault leads to.
+export { discardColors, discardPalette, readArchive, storeColor, storePalette } from './archive';
+export { keepStored } from './keepStored';
+export { flushStorage, readRecord, writeRecord } from './records';
