@@ -48,7 +48,7 @@ const oldestFirst = (colors) => colors.sort(byAge).reduce(putLast, new Map());
 
 let latestSave = 0;
 
-function showStored({ status, colors, palettes, isDeleted }) {
+function showStored({ status, colors, palettes, deleted }) {
   // A palette never points at nothing: a color that only a palette still has is listed again.
   const unlisted = new Set(palettes.flatMap(({ hexes }) => hexes));
   colors.forEach(({ hex }) => unlisted.delete(hex));
@@ -59,8 +59,8 @@ function showStored({ status, colors, palettes, isDeleted }) {
   palettes.sort((a, b) => compare(b.createdAt, a.createdAt) || compare(a.id, b.id));
   useArchive.setState({ status, colors: { byHex }, palettes });
 
-  const deleted = [...byHex.keys()].filter(isDeleted);
-  if (deleted.length) deleteColors(deleted);
+  const lingering = deleted.filter((hex) => byHex.has(hex));
+  if (lingering.length) deleteColors(lingering);
   if (status === 'whole') bare.filter(({ hex }) => byHex.has(hex)).forEach(storeColor);
   else showProblem(...PROBLEMS[status]);
 }

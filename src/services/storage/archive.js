@@ -60,7 +60,8 @@ export async function readArchive() {
     ...rest,
     hexes: colorIds,
   }));
-  return { status, colors, palettes, isDeleted };
+  const deleted = Object.keys({ ...records.get(DELETED), ...notes }).filter(isDeleted);
+  return { status, colors, palettes, deleted };
 }
 
 function note(hexes, wereDeleted) {

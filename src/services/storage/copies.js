@@ -17,6 +17,7 @@ function decode(text, { name, accepts }) {
   try {
     const { version, data, revision } = JSON.parse(text);
     if (version > FORMAT_VERSION) return NEWER_FORMAT;
+    if (revision > lastRevision) lastRevision = revision;
     if (version === FORMAT_VERSION && (data === null || accepts(data))) return { data, revision };
     throw new Error('The value has the wrong shape.');
   } catch (cause) {
@@ -39,7 +40,6 @@ export async function readCopies(record) {
   if ([main, spare].includes(NEWER_FORMAT)) throw NEWER_FORMAT;
 
   const latest = !main || spare?.revision > main.revision ? spare : main;
-  if (latest?.revision > lastRevision) lastRevision = latest.revision;
   if (latest) return { data: latest.data, needsRepair: main !== spare };
   if (failure) throw failure;
 
