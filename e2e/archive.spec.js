@@ -79,7 +79,7 @@ test('10,000 saved colors open newest first with few tiles mounted, and survive 
   const storedCount = await page.evaluate(
     () =>
       Object.keys(localStorage)
-        .filter((key) => key.includes(':colors:'))
+        .filter((key) => key.includes(':colors:') && !key.endsWith('+'))
         .flatMap((key) => JSON.parse(localStorage[key]).data).length,
   );
   expect(storedCount).toBe(10001);

@@ -4,6 +4,7 @@ import { logFailure } from '../services/log';
 import { showConfirmation } from '../services/notices';
 import { createPurchaseService } from '../services/purchases';
 import { withDeadline } from '../services/purchases/refusal';
+import { keepStored } from '../services/storage';
 import {
   NEVER_CHECKED,
   afterAnswer,
@@ -12,7 +13,6 @@ import {
   hasPlan,
   isEntitlementRecord,
 } from '../utils/entitlement';
-import { keepStored } from './keepStored';
 
 const RECORD = { name: RECORD_NAMES.entitlement, accepts: isEntitlementRecord };
 

@@ -1,10 +1,10 @@
 import { create } from 'zustand';
 import { RECORD_NAMES } from '../constants/recordNames';
+import { keepStored } from '../services/storage';
 import { firstSpreadHue, sample } from '../utils/color/modes';
 import { hexOf, rgbOfHex } from '../utils/color/space';
 import { createSpecimen, isSpecimen } from '../utils/color/specimen';
 import { withNewest } from '../utils/history';
-import { keepStored } from './keepStored';
 
 const RECORD = {
   name: RECORD_NAMES.generator,

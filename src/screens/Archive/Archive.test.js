@@ -109,10 +109,7 @@ test('the editor renames and deletes', async () => {
   await app.tap('confirm');
   expect(device.disk.data('palette:p0')).toMatchObject({ name: 'BRAND', colorIds: [A, C] });
   await app.tap('delete-palette', 'confirm');
-  expect([app.has('palette-card'), device.disk.values.has('randomcolor:palette:p0')]).toEqual([
-    false,
-    false,
-  ]);
+  expect([app.has('palette-card'), device.disk.data('palette:p0')]).toEqual([false, null]);
   await app.tap('segment-colors');
   expect(app.tiles()).toEqual([C, B, A]);
 });
@@ -166,5 +163,11 @@ test('an archive that could not be read says so, and Retry opens it', async () =
   device.disk.failsRead = () => false;
   await app.tap('reload-archive');
   await app.wait(10);
+  expect([app.tiles(), app.has('reload-archive')]).toEqual([[C, B, A], false]);
+});
+
+test('an archive partly from a newer version says that, and offers no Retry', async () => {
+  const app = await openArchive({ 'randomcolor:colors:later': '{"version":2,"data":"…"}' });
+  expect(app.getByText(/saved by a newer version/)).toBeTruthy();
   expect([app.tiles(), app.has('reload-archive')]).toEqual([[C, B, A], false]);
 });

@@ -98,11 +98,16 @@ export function ArchiveScreen({ navigation }) {
         )}
         {status === 'partial' && (
           <>
-            <ProblemText>Some of the archive could not be read. Nothing was erased.</ProblemText>
+            <ProblemText>Some of the archive could not be read.</ProblemText>
             <ButtonRow>
               <Button testID="reload-archive" title="Retry" onPress={loadArchive} />
             </ButtonRow>
           </>
+        )}
+        {status === 'newer' && (
+          <ProblemText>
+            Some of the archive was saved by a newer version. Update the app to see it.
+          </ProblemText>
         )}
       </View>
       {segment === 'colors' ? (

@@ -179,3 +179,11 @@ test('unstarring offers Undo, which puts the color back in its place', async () 
   await app.tap('tab-generate', 'star', 'star');
   expect(app.has('toast')).toBe(false);
 });
+
+test('the star takes no tap until the archive has been read', async () => {
+  device.disk.hangsRead = (key) => key.includes('colors');
+  const app = await startApp({ ...showing('#3A7BD5'), ...withSaved(['#3A7BD5']) });
+  await expect(app.tap('star')).rejects.toThrow('takes no tap');
+  await app.wait(3000);
+  expect(app.get('star').props.accessibilityState.disabled).toBe(false);
+});

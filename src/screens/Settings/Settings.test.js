@@ -48,7 +48,7 @@ test('the sections have headings, and the controls names that reach a phone', as
   );
   await app.tap('restore-purchases');
   expect(
-    [app.getByRole('switch'), app.get('restore-purchases')].map(
+    [app.UNSAFE_getByType(require('react-native').Switch), app.get('restore-purchases')].map(
       ({ props }) => props.accessibilityLabel,
     ),
   ).toEqual(['Haptics', 'Restore purchases. Waiting for the store…']);

@@ -63,6 +63,8 @@ function ModeChip({ ink }) {
 function Star({ ink, onPress }) {
   const { hex } = useGenerator(currentSpecimen);
   const isSaved = useArchive(({ colors }) => colors.byHex.has(hex));
+  // Until the archive is read, the star could be wrong and a tap would do the opposite.
+  const isUnknown = useArchive(({ status }) => status === 'loading');
   return (
     <IconButton
       testID="star"
@@ -73,6 +75,7 @@ function Star({ ink, onPress }) {
       size={24}
       ink={ink}
       label="Save color"
+      disabled={isUnknown}
       onPress={onPress}
     />
   );

@@ -1,1 +1,0 @@
-export { keepStored } from '../services/storage';
