@@ -9,14 +9,14 @@ import { Button } from './Button';
 import { Icon } from './Icon';
 import { Tappable } from './Tappable';
 
-/** It takes every tap on it, so that none reaches a control that it hides. */
-function Notice({ title, detail, isProblem, undo }) {
+function Notice({ serial, title, detail, isProblem, undo }) {
   function undoOnce() {
     dismissNotice();
     undo();
   }
   return (
     <View testID="toast" style={[styles.toast, isProblem && styles.problem]}>
+      {/* It takes every tap on it, so that none reaches a control that it hides. */}
       <Tappable
         accessibilityHint="Closes the message"
         onPress={dismissNotice}
@@ -24,7 +24,10 @@ function Notice({ title, detail, isProblem, undo }) {
       >
         <Icon name={isProblem ? 'alert-circle' : 'checkmark-circle'} color={THEME.card} />
         <View style={styles.words}>
-          <Text style={styles.title}>{title}</Text>
+          {/* A browser speaks the same words again only if they are new to the page. */}
+          <Text key={serial} style={styles.title}>
+            {title}
+          </Text>
           {!!detail && <Text style={styles.detail}>{detail}</Text>}
         </View>
       </Tappable>
@@ -40,7 +43,7 @@ function Notice({ title, detail, isProblem, undo }) {
 const RENDERERS = {
   success: ({ isVisible, props: notice }) => (
     <View role="status" style={styles.lane}>
-      {isVisible && <Notice key={notice.serial} {...notice} />}
+      {isVisible && <Notice {...notice} />}
     </View>
   ),
 };
