@@ -11,20 +11,28 @@ test.use({ hasTouch: true });
 test.setTimeout(300000);
 
 /** Runs in the page. Of a list's like controls it takes the first and the lowest in view. */
-function placesOfControls(selector) {
+function controlsByName(selector) {
   const dialog = document.querySelector('[aria-modal="true"]');
-  const all = [...document.querySelectorAll(selector)];
-  const reachable = all.filter(
+  // A toast without Undo could be gone before the finger comes down.
+  const skipped =
+    '[aria-hidden="true"], [aria-disabled="true"], [data-testid="toast"]:not(:has([data-testid="undo"]))';
+  const reachable = [...document.querySelectorAll(selector)].filter(
     (control) =>
       control.checkVisibility() &&
-      !control.closest('[aria-hidden="true"], [aria-disabled="true"]') &&
+      !control.closest(skipped) &&
       (!dialog || dialog.contains(control)),
   );
-  const kinds = Map.groupBy(reachable, (each) => each.dataset.testid ?? each.textContent);
-  return [...kinds].flatMap(([id, like]) => {
+  const kinds = Map.groupBy(
+    reachable,
+    (each) => each.dataset.testid ?? each.ariaLabel ?? each.role,
+  );
+  const controls = {};
+  for (const [name, like] of kinds) {
+    controls[name] = like[0];
     const lowest = like.findLast((each) => each.getBoundingClientRect().bottom < innerHeight - 60);
-    return [...new Set([like[0], lowest ?? like[0]])].map((each) => [id, all.indexOf(each)]);
-  });
+    if (lowest && lowest !== like[0]) controls[`lowest ${name}`] = lowest;
+  }
+  return controls;
 }
 
 /** Runs in the page. What a tap can change: storage, the clipboard, what left, and the screen. */
@@ -71,20 +79,23 @@ for (const [scene, definition] of Object.entries(SCENES)) {
       return after;
     }
 
-    await app.visit(definition);
-    const controls = (await page.evaluate(placesOfControls, CONTROLS)).filter(
-      ([id]) => !MEANT_TO_REPEAT.test(id) && (scene === 'settings' || !id.startsWith('tab-')),
-    );
-    expect(controls.length).toBeGreaterThan(0);
-    for (const [id, index] of controls) {
+    async function visit() {
       await app.visit(definition);
-      const control = page.locator(CONTROLS).nth(index);
+      return (await page.evaluateHandle(controlsByName, CONTROLS)).getProperties();
+    }
+
+    const names = [...(await visit()).keys()].filter(
+      (name) => !MEANT_TO_REPEAT.test(name) && (scene === 'settings' || !name.startsWith('tab-')),
+    );
+    expect(names.length).toBeGreaterThan(0);
+    for (const name of names) {
+      const control = (await visit()).get(name).asElement();
       await control.scrollIntoViewIfNeeded();
-      const [x, y] = id === 'outside-dialog' ? [360, 28] : await middleOf(control);
+      const [x, y] = name === 'outside-dialog' ? [360, 28] : await middleOf(control);
       // Well after the taps that set the scene.
       const time = Date.now() / 1000 + 1;
       const afterOne = await touch([x, y], time);
-      expect.soft(await touch([x + 3, y - 2], time + GAP_SECONDS), id).toEqual(afterOne);
+      expect.soft(await touch([x + 3, y - 2], time + GAP_SECONDS), name).toEqual(afterOne);
     }
   });
 }

@@ -64,6 +64,8 @@ export const test = base.extend({
         await this.open(entries);
         await this.tap(...taps);
         await get(landmark).first().waitFor();
+        // The star is the last control to come alive.
+        await expect(page.locator('[data-testid="star"][aria-disabled="true"]')).toHaveCount(0);
       },
       hold: (id) => get(id).first().click({ delay: 700 }),
       /** Reloads the app, once its waiting writes have had their turn. */
