@@ -29,7 +29,7 @@ function doubleText() {
   });
 }
 
-/** Text that runs out of its box or off the screen, and controls too small for a thumb. */
+/** Text that leaves its box or the screen, words cut in two, and controls too small for a thumb. */
 function layoutFaults() {
   const shown = (selector) =>
     [...document.querySelectorAll(selector)].filter(
@@ -53,7 +53,18 @@ function layoutFaults() {
       return Math.min(width, height) < 44;
     },
   );
-  return [...clipped, ...small].map((element) => element.ariaLabel ?? element.textContent);
+  const isCut = (node, { 0: word, index }) => {
+    const range = new Range();
+    range.setStart(node, index);
+    range.setEnd(node, index + word.length);
+    return new Set([...range.getClientRects()].map(({ top }) => top)).size > 1;
+  };
+  // A word of more than 12 characters may have no other way to fit.
+  const WORD = /(?<![#\w])[#\w]{2,12}(?!\w)/g;
+  const cut = shown('[dir="auto"]').filter(({ childNodes }) =>
+    [...childNodes].some((node) => node.data?.matchAll(WORD).some((word) => isCut(node, word))),
+  );
+  return [...clipped, ...cut, ...small].map((element) => element.ariaLabel ?? element.textContent);
 }
 
 for (const [scene, definition] of Object.entries(SCENES)) {

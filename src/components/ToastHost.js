@@ -4,18 +4,23 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Toast from 'react-native-toast-message';
 import { create } from 'zustand';
 import { CONTENT_WIDTH, GAP, HEADER_HEIGHT, ROUND, ROW, THEME, TYPE } from '../constants/tokens';
+import { useIsLargeText } from '../hooks/useIsLargeText';
 import { dismissNotice, resumeNotice } from '../services/notices';
 import { Button } from './Button';
 import { Icon } from './Icon';
 import { Tappable } from './Tappable';
 
 function Notice({ serial, title, detail, isProblem, undo }) {
+  const isStacked = useIsLargeText();
   function undoOnce() {
     dismissNotice();
     undo();
   }
   return (
-    <View testID="toast" style={[styles.toast, isProblem && styles.problem]}>
+    <View
+      testID="toast"
+      style={[styles.toast, isStacked && styles.stacked, isProblem && styles.problem]}
+    >
       {/* It takes every tap on it, so that none reaches a control that it hides. */}
       <Tappable
         accessibilityHint="Closes the message"
@@ -32,7 +37,7 @@ function Notice({ serial, title, detail, isProblem, undo }) {
         </View>
       </Tappable>
       {undo && (
-        <View style={styles.action}>
+        <View style={isStacked ? styles.actionBelow : styles.actionBeside}>
           <Button testID="undo" kind="bare" ink={THEME.chosen} title="Undo" onPress={undoOnce} />
         </View>
       )}
@@ -90,6 +95,7 @@ const styles = StyleSheet.create({
     borderColor: THEME.card,
     backgroundColor: THEME.text,
   },
+  stacked: { flexDirection: 'column' },
   problem: { backgroundColor: THEME.accentText },
   message: {
     ...ROW,
@@ -101,5 +107,6 @@ const styles = StyleSheet.create({
   words: { flexShrink: 1 },
   title: { ...TYPE.strong, color: THEME.card },
   detail: { ...TYPE.note, color: THEME.card },
-  action: { flexDirection: 'row', borderLeftWidth: 1, borderColor: THEME.secondary },
+  actionBeside: { flexDirection: 'row', borderLeftWidth: 1, borderColor: THEME.secondary },
+  actionBelow: { borderTopWidth: 1, borderColor: THEME.secondary },
 });

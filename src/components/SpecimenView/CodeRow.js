@@ -1,6 +1,7 @@
 import { use } from 'react';
 import { View, useWindowDimensions } from 'react-native';
 import { CONTENT_WIDTH } from '../../constants/tokens';
+import { useIsLargeText } from '../../hooks/useIsLargeText';
 import { useSettings } from '../../stores/settings';
 import { codeFit } from '../../utils/color/codeFit';
 import { CODES } from '../../utils/color/forms';
@@ -11,9 +12,6 @@ import { InkedIcon, InkedText } from './Inked';
 import { Ink, ShownColor } from './shown';
 import { LABEL_WIDTH, ROW_TRIMMINGS, inkedText, styles } from './styles';
 
-/** From this text size up, the code goes under its label and has the row's whole width. */
-const STACKING_SCALE = 1.25;
-
 function ShownCode({ write, fontSize, testID }) {
   const style = [styles.code, inkedText[use(Ink)], { fontSize }];
   return <CodeText testID={testID} text={write(use(ShownColor).color)} style={style} />;
@@ -22,7 +20,7 @@ function ShownCode({ write, fontSize, testID }) {
 export function CodeRow({ code, isRoomy, onOpenForms }) {
   const form = useSettings(({ forms }) => forms[code]);
   const { width, fontScale } = useWindowDimensions();
-  const isStacked = fontScale >= STACKING_SCALE;
+  const isStacked = useIsLargeText();
   const labelWidth = LABEL_WIDTH * fontScale;
   const { fontSize, minHeight } = codeFit(code, form, {
     width: Math.min(width, CONTENT_WIDTH) - ROW_TRIMMINGS - (isStacked ? 0 : labelWidth),

@@ -1,5 +1,5 @@
 import { StyleSheet } from 'react-native';
-import { GAP, ROUND, ROW, THEME } from '../../constants/tokens';
+import { GAP, ROUND, THEME } from '../../constants/tokens';
 
 export const styles = StyleSheet.create({
   close: { marginLeft: 'auto' },
@@ -7,7 +7,6 @@ export const styles = StyleSheet.create({
   // Five and a half rows: the cut one shows that there are more.
   choices: { maxHeight: 330 },
   choice: {
-    ...ROW,
     gap: GAP.x2,
     minHeight: 52,
     marginBottom: GAP.x2,
@@ -18,5 +17,5 @@ export const styles = StyleSheet.create({
     borderRadius: ROUND.control,
     outlineOffset: -2,
   },
-  words: { flex: 1 },
+  words: { flexGrow: 1, flexShrink: 1 },
 });

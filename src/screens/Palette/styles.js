@@ -6,7 +6,7 @@ export const styles = StyleSheet.create({
   list: { ...BODY, gap: 0 },
   row: { ...CARD, ...ROW, marginBottom: GAP.x2, paddingRight: GAP.x1, overflow: 'hidden' },
   picked: { backgroundColor: THEME.chosen },
-  color: { ...ROW, flex: 1, minHeight: 60, gap: GAP.x3, outlineOffset: -2 },
+  color: { ...ROW, flex: 1, alignSelf: 'stretch', minHeight: 60, gap: GAP.x3, outlineOffset: -2 },
   swatch: { width: 48, alignSelf: 'stretch', borderRightWidth: 1, borderColor: THEME.hairline },
   words: { flex: 1, paddingVertical: GAP.x2 },
 

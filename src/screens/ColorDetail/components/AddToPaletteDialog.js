@@ -3,7 +3,8 @@ import { Button, ButtonRow } from '../../../components/Button';
 import { ColorDots } from '../../../components/ColorDots';
 import { Dialog, closeDialogThen } from '../../../components/Dialog';
 import { Tappable } from '../../../components/Tappable';
-import { TYPE } from '../../../constants/tokens';
+import { ROW, TYPE } from '../../../constants/tokens';
+import { useIsLargeText } from '../../../hooks/useIsLargeText';
 import { showConfirmation, showProblem } from '../../../services/notices';
 import { useArchive } from '../../../stores/archive';
 import { addToPalette } from '../../../stores/palettes';
@@ -13,6 +14,7 @@ import { styles } from '../styles';
 export const confirmAdded = () => showConfirmation('Added to palette');
 
 function PaletteChoice({ palette, hex }) {
+  const isStacked = useIsLargeText();
   function add() {
     const problem = addToPalette(palette.id, hex);
     if (problem) showProblem("Couldn't add the color", problem);
@@ -23,7 +25,7 @@ function PaletteChoice({ palette, hex }) {
       testID="palette-choice"
       label={paletteLabel(palette)}
       onPress={add}
-      style={styles.choice}
+      style={[styles.choice, !isStacked && ROW]}
     >
       <View style={styles.words}>
         <Text style={TYPE.strong}>{palette.name}</Text>

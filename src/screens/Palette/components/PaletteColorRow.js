@@ -2,7 +2,8 @@ import { memo } from 'react';
 import { Text, View } from 'react-native';
 import { IconButton } from '../../../components/IconButton';
 import { Tappable } from '../../../components/Tappable';
-import { THEME, TYPE } from '../../../constants/tokens';
+import { ROW, THEME, TYPE } from '../../../constants/tokens';
+import { useIsLargeText } from '../../../hooks/useIsLargeText';
 import { colorOfHex } from '../../../utils/color/specimen';
 import { styles } from '../styles';
 
@@ -15,6 +16,7 @@ export const PaletteColorRow = memo(function PaletteColorRow({
   onTakeOut,
 }) {
   const { name } = colorOfHex(hex);
+  const isStacked = useIsLargeText();
   return (
     <View style={[styles.row, isPicked && styles.picked]}>
       <Tappable
@@ -29,22 +31,24 @@ export const PaletteColorRow = memo(function PaletteColorRow({
           <Text style={TYPE.codeCaption}>{hex}</Text>
         </View>
       </Tappable>
-      <IconButton
-        testID="move-color"
-        aria-expanded={isPicked}
-        icon="swap-vertical"
-        size={20}
-        ink={isPicked ? THEME.chosenText : THEME.text}
-        label={`Move ${name}`}
-        onPress={() => onPick(hex)}
-      />
-      <IconButton
-        testID="remove-color"
-        icon="remove-circle-outline"
-        ink={THEME.accent}
-        label={`Take ${name} out of the palette`}
-        onPress={() => onTakeOut(hex, index)}
-      />
+      <View style={!isStacked && ROW}>
+        <IconButton
+          testID="move-color"
+          aria-expanded={isPicked}
+          icon="swap-vertical"
+          size={20}
+          ink={isPicked ? THEME.chosenText : THEME.text}
+          label={`Move ${name}`}
+          onPress={() => onPick(hex)}
+        />
+        <IconButton
+          testID="remove-color"
+          icon="remove-circle-outline"
+          ink={THEME.accent}
+          label={`Take ${name} out of the palette`}
+          onPress={() => onTakeOut(hex, index)}
+        />
+      </View>
     </View>
   );
 });
